@@ -1,0 +1,5 @@
+export const SETTINGS_SCHEMA = `
+CREATE TABLE settings (
+  name TEXT PRIMARY KEY,
+  value TEXT NOT NULL CHECK (json_valid(value))
+) STRICT, WITHOUT ROWID;`;

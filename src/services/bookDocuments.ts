@@ -1,0 +1,55 @@
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import type { BookContent } from '../domain/book';
+import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
+import { readAbook } from '../formats/abook/readAbook';
+import { serializeAbook } from '../formats/abook/writeAbook';
+import type { ServiceContext } from './context';
+import { createDocumentPath } from './filePaths';
+
+export interface StoredDocument {
+  path: string;
+  byteCount: number;
+}
+
+/** Reads the document of a snapshot or a received package. */
+export async function readBookDocument(
+  context: ServiceContext,
+  path: string,
+  options?: JobOptions,
+): Promise<BookContent> {
+  const { content } = await readAbook(utf8toString(await context.files.readBytes(path)), options);
+  return content;
+}
+
+/** Writes `content` to a new file, reads it back and counts its contacts. A failure leaves no file. */
+export async function writeBookDocument(
+  context: ServiceContext,
+  content: BookContent,
+  options: JobOptions = {},
+): Promise<StoredDocument> {
+  const path = createDocumentPath(context);
+  try {
+    let byteCount = 0;
+    await context.files.writeBytes(path, new Uint8Array());
+    for (const chunk of serializeAbook(content)) {
+      throwIfCancelled(options.signal);
+      const bytes = utf8fromString(chunk);
+      await context.files.appendBytes(path, bytes);
+      byteCount += bytes.length;
+      await yieldIfDue();
+    }
+    const { contacts } = await readBookDocument(context, path, options);
+    if (contacts.length !== content.contacts.length) {
+      throw new Error(`${path} holds ${contacts.length} contacts, expected ${content.contacts.length}`);
+    }
+    return { path, byteCount };
+  } catch (error) {
+    await discardBookDocument(context, path);
+    throw error;
+  }
+}
+
+/** Deletes a document that no row refers to. A failure is ignored, because the next sweep deletes the file. */
+export async function discardBookDocument(context: ServiceContext, path: string): Promise<void> {
+  await context.files.deletePath(path).catch(() => undefined);
+}
