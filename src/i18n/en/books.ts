@@ -1,0 +1,33 @@
+export const books = {
+  bookCount_one: '{{count, number}} book',
+  bookCount_other: '{{count, number}} books',
+  noBooks: 'No books yet',
+  localBadge: 'On this phone',
+  newBook: 'New book',
+  bookName: 'Book name',
+  importFile: 'Import file',
+  export: 'Export',
+  print: 'Print',
+  backups: 'Backups',
+  settings: 'Settings',
+  actionsFor: 'Actions for {{name}}',
+  renameTitle: 'Rename book',
+  duplicateTitle: 'Duplicate book',
+  copyName: '{{name}} copy',
+  duplicating: 'Duplicating “{{name}}”',
+  deleting: 'Saving a snapshot',
+  created: 'Created “{{name}}”',
+  renamed: 'Renamed to “{{name}}”',
+  deleted: 'Deleted “{{name}}”',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage_one:
+    'It holds {{count, number}} contact. A snapshot is saved first, so you can restore it from Backups.',
+  deleteMessage_other:
+    'It holds {{count, number}} contacts. A snapshot is saved first, so you can restore it from Backups.',
+  localNotDeletable: 'The local book can’t be deleted.',
+  empty: {
+    title: 'Start your first book',
+    message: 'Keep work, family and club contacts apart, each in its own book.',
+    create: 'Create an empty book',
+  },
+} as const;

@@ -1,0 +1,4 @@
+import type { birthdays as english } from '../en/birthdays';
+import type { Translation } from '../translation';
+
+export const birthdays: Translation<typeof english> = {};
