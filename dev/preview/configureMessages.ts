@@ -1,0 +1,3 @@
+import type { PreviewDevice } from './previewDevice';
+
+export async function configureMessages(device: PreviewDevice): Promise<void> {}

@@ -1,0 +1,3 @@
+import { runExpoCli } from './expoCli';
+
+runExpoCli(['export', 'dev', '--platform', 'web']);

@@ -1,0 +1,44 @@
+import { LIST_FIELD_NAMES, type ContactData, type RepeatableFieldName } from '../domain/contact';
+import { formatAddress } from '../domain/names';
+import { i18n } from '../i18n';
+import { formatCalendarDate } from '../i18n/formatDates';
+import { formatLabel, formatPhone } from '../i18n/formatValues';
+import type { IconName } from '../ui/Icon';
+
+export const ICON_BY_FIELD: Record<RepeatableFieldName, IconName> = {
+  phones: 'call',
+  emails: 'email',
+  addresses: 'place',
+  urls: 'link',
+  dates: 'event',
+  relations: 'people',
+  messengers: 'chat',
+  customFields: 'label',
+};
+
+/** One entry of a repeatable field, ready for display. */
+export interface DisplayedEntry {
+  fieldName: RepeatableFieldName;
+  icon: IconName;
+  label: string;
+  text: string;
+  /** The stored value, or the one-line form of an address. */
+  value: string;
+}
+
+export function describeEntry(fieldName: RepeatableFieldName, label: string, value: string): DisplayedEntry {
+  let text = value;
+  if (fieldName === 'phones') text = formatPhone(value);
+  if (fieldName === 'dates') text = formatCalendarDate(value);
+  const icon = fieldName === 'phones' && label === 'mobile' ? 'smartphone' : ICON_BY_FIELD[fieldName];
+  return { fieldName, icon, label: formatLabel(label) || i18n.t(`fields.names.${fieldName}`), text, value };
+}
+
+export function describeEntries(contact: ContactData): DisplayedEntry[] {
+  return [
+    ...LIST_FIELD_NAMES.flatMap((fieldName) =>
+      contact[fieldName].map(({ label, value }) => describeEntry(fieldName, label, value)),
+    ),
+    ...contact.addresses.map((address) => describeEntry('addresses', address.label, formatAddress(address))),
+  ];
+}

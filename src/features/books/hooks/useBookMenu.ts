@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { useExportContacts } from '../../../components/fileExport/useExportContacts';
+import { validateBookName } from '../../../components/pickers/namePrompts';
+import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
+import { normalizeBookName, type AddressBook, type ContactScope } from '../../../domain/book';
+import { useAppNavigation } from '../../../navigation/navigation';
+import { useServices } from '../../../store/services';
+import { useSheets } from '../../../ui/sheets/useSheets';
+import { useToasts } from '../../../ui/toasts/ToastProvider';
+import { deleteBook, duplicateBook, renameBook } from '../services/bookActions';
+
+/** Returns a function that shows the actions for `book` and runs the chosen one. */
+export function useBookMenu(book: AddressBook): () => Promise<void> {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { promptText, runWithProgress, showActions } = useSheets();
+  const { showToast } = useToasts();
+  const confirmDeletion = useDeleteConfirmation();
+  const exportContacts = useExportContacts();
+  const namePrompt = { label: t('books.bookName'), validate: validateBookName };
+  const scope: ContactScope = { kind: 'book', bookId: book.id };
+
+  async function handleRename(): Promise<void> {
+    const name = await promptText({
+      ...namePrompt,
+      title: t('books.renameTitle'),
+      confirmLabel: t('common.save'),
+      initialText: book.name,
+      onSubmit: (newName) => renameBook(services, book.id, newName),
+    });
+    if (name) showToast(t('books.renamed', { name }), { undo: () => renameBook(services, book.id, book.name) });
+  }
+
+  async function handleDuplicate(): Promise<void> {
+    const initialText = normalizeBookName(t('books.copyName', { name: book.name }));
+    const name = await promptText({
+      ...namePrompt,
+      title: t('books.duplicateTitle'),
+      confirmLabel: t('common.duplicate'),
+      initialText,
+    });
+    if (!name) return;
+    await runWithProgress(t('books.duplicating', { name: book.name }), (options) =>
+      duplicateBook(services, book.id, name, options),
+    );
+    showToast(t('books.created', { name }));
+  }
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
+      title: t('books.deleteTitle', { name: book.name }),
+      message: t('books.deleteMessage', { count: book.contactCount }),
+      contactCount: book.contactCount,
+    });
+    if (!isConfirmed) return;
+    await runWithProgress(t('books.deleting'), (options) => deleteBook(services, book.id, options));
+    showToast(t('books.deleted', { name: book.name }));
+  }
+
+  return function showBookMenu() {
+    const contactActions = [
+      {
+        label: t('common.tabs.Transfer'),
+        icon: 'swap-horiz',
+        run: (): void => navigation.navigate('SendContacts', { scope }),
+      },
+      { label: t('books.export'), icon: 'ios-share', run: (): Promise<void> => exportContacts(scope) },
+      { label: t('books.print'), icon: 'print', run: (): void => navigation.navigate('Print', { scope }) },
+    ] as const;
+    return showActions({
+      title: book.name,
+      actions: [
+        { label: t('common.rename'), icon: 'edit', run: handleRename },
+        { label: t('common.duplicate'), icon: 'content-copy', run: handleDuplicate },
+        ...(book.contactCount > 0 ? contactActions : []),
+        {
+          label: t('common.delete'),
+          icon: 'delete',
+          tone: 'danger',
+          isDisabled: book.isLocal,
+          description: book.isLocal ? t('books.localNotDeletable') : undefined,
+          run: handleDelete,
+        },
+      ],
+    });
+  };
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UpcomingBirthdays } from '../../../components/birthdays/UpcomingBirthdays';
+import { useImportFile } from '../../../components/fileImport/useImportFile';
+import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
+import type { AddressBook } from '../../../domain/book';
+import { showTab, useAppNavigation } from '../../../navigation/navigation';
+import { useBooks } from '../../../store/books';
+import { ShelfMark } from '../../../ui/BookCover';
+import { Button } from '../../../ui/Button';
+import { Columns } from '../../../ui/Columns';
+import { EmptyState } from '../../../ui/EmptyState';
+import { TabHeader } from '../../../ui/headers/TabHeader';
+import { IconButton } from '../../../ui/IconButton';
+import { QueryView } from '../../../ui/QueryView';
+import { Screen, ScrollBody } from '../../../ui/Screen';
+import { useToasts } from '../../../ui/toasts/ToastProvider';
+import { useAction } from '../../../ui/useAction';
+import { BookCard } from '../components/BookCard';
+
+function BooksHeader({ books }: { books: AddressBook[] | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function getSubtitle(): string {
+    if (!books) return t('common.loading');
+    if (books.length === 0) return t('books.noBooks');
+    const contactCount = books.reduce((sum, book) => sum + book.contactCount, 0);
+    return `${t('books.bookCount', { count: books.length })} • ${t('common.contactCount', { count: contactCount })}`;
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        variant="round"
+        color="text"
+        icon="swap-horiz"
+        label={t('common.tabs.Transfer')}
+        onPress={() => showTab(navigation, 'Transfer')}
+      />
+      <IconButton
+        variant="round"
+        color="text"
+        icon="history"
+        label={t('books.backups')}
+        onPress={() => navigation.navigate('Backups')}
+      />
+      <IconButton
+        variant="round"
+        color="text"
+        icon="settings"
+        label={t('books.settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+  return <TabHeader title={t('common.tabs.Books')} subtitle={getSubtitle()} actions={actions} />;
+}
+
+export function BooksScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToasts();
+  const booksQuery = useBooks();
+  const promptNewBook = useNewBookPrompt();
+  const importFile = useAction(useImportFile());
+  const addBook = useAction(async () => {
+    const book = await promptNewBook();
+    if (book) showToast(t('books.created', { name: book.name }));
+  });
+  const importButton = (
+    <Button variant="tonal" icon="file-open" label={t('books.importFile')} onPress={importFile.run} />
+  );
+
+  return (
+    <Screen header={<BooksHeader books={booksQuery.data} />}>
+      <QueryView query={booksQuery}>
+        {(books) =>
+          books.length === 0 ? (
+            <EmptyState picture={<ShelfMark />} title={t('books.empty.title')} message={t('books.empty.message')}>
+              <Button label={t('books.empty.create')} onPress={addBook.run} />
+              {importButton}
+            </EmptyState>
+          ) : (
+            <ScrollBody>
+              {books.map((book) => (
+                <BookCard key={book.id} book={book} />
+              ))}
+              <Columns>
+                <Button icon="add" label={t('books.newBook')} onPress={addBook.run} />
+                {importButton}
+              </Columns>
+              <UpcomingBirthdays />
+            </ScrollBody>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeEntry } from '../../../../components/contactFields';
+import type { Contact } from '../../../../domain/contact';
+import { useAppNavigation } from '../../../../navigation/navigation';
+import { IconCircle, type IconName } from '../../../../ui/Icon';
+import { useSheets } from '../../../../ui/sheets/useSheets';
+import { Text } from '../../../../ui/Text';
+import type { Tone } from '../../../../ui/theme/colors';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../../ui/theme/metrics';
+import { Touchable } from '../../../../ui/Touchable';
+import { useAction } from '../../../../ui/useAction';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { buildCallUrl, buildMailUrl, buildSmsUrl } from '../../services/contactUrls';
+
+interface RoundActionProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+function RoundAction({ icon, tone, label, isDisabled, onPress }: RoundActionProps): ReactNode {
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.action, isDisabled && styles.disabledAction]}
+    >
+      <IconCircle name={icon} tone={tone} size={46} />
+      <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const CHANNELS = [
+  { name: 'call', icon: 'call', tone: 'success', fieldName: 'phones', buildUrl: buildCallUrl },
+  { name: 'sms', icon: 'chat-bubble', tone: 'primary', fieldName: 'phones', buildUrl: buildSmsUrl },
+  { name: 'email', icon: 'email', tone: 'indigo', fieldName: 'emails', buildUrl: buildMailUrl },
+] as const;
+
+export function ContactActions({ contact }: { contact: Contact }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { chooseOption } = useSheets();
+  const openUrl = useOpenUrl();
+
+  const openChannel = useAction(async ({ name, fieldName, tone, buildUrl }: (typeof CHANNELS)[number]) => {
+    const options = contact[fieldName].map((entry) => {
+      const { icon, label, text, value } = describeEntry(fieldName, entry.label, entry.value);
+      return { value, icon, tone, label: text, description: label };
+    });
+    const value =
+      options.length > 1 ? await chooseOption({ title: t(`contacts.detail.${name}`), options }) : options[0]?.value;
+    if (value) openUrl(buildUrl(value));
+  });
+
+  function transferContact(): void {
+    navigation.navigate('SendContacts', {
+      scope: { kind: 'selection', bookId: contact.bookId, contactIds: [contact.id] },
+    });
+  }
+
+  return (
+    <View style={styles.actions}>
+      {CHANNELS.map((channel) => (
+        <RoundAction
+          key={channel.name}
+          icon={channel.icon}
+          tone={channel.tone}
+          label={t(`contacts.detail.${channel.name}`)}
+          isDisabled={contact[channel.fieldName].length === 0}
+          onPress={() => openChannel.run(channel)}
+        />
+      ))}
+      <RoundAction icon="swap-horiz" tone="warning" label={t('contacts.detail.transfer')} onPress={transferContact} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
+  action: { flex: 1, alignItems: 'center', gap: 6 },
+  disabledAction: { opacity: 0.4 },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ContactAvatar } from '../../../../components/ContactAvatar';
+import type { Contact } from '../../../../domain/contact';
+import { summarizeContact } from '../../../../domain/names';
+import { joinNonEmpty } from '../../../../domain/text';
+import { formatDisplayName } from '../../../../i18n/formatValues';
+import { Badge } from '../../../../ui/Badge';
+import { Card } from '../../../../ui/Card';
+import { Text } from '../../../../ui/Text';
+import { SPACING } from '../../../../ui/theme/metrics';
+import { ContactActions } from './ContactActions';
+
+export function ContactSummaryCard({ contact }: { contact: Contact }): ReactNode {
+  const summary = summarizeContact(contact);
+  const captions = [
+    joinNonEmpty([contact.phoneticLastName, contact.phoneticMiddleName, contact.phoneticFirstName], ' '),
+    contact.nickname && `“${contact.nickname}”`,
+    joinNonEmpty([contact.jobTitle, contact.department, summary.isCompany ? '' : contact.company], ' • '),
+  ];
+  return (
+    <Card variant="padded">
+      <View style={styles.identity}>
+        <ContactAvatar contact={summary} size={72} />
+        <View style={styles.texts}>
+          <Text role="heading" variant="screenTitle" selectable>
+            {joinNonEmpty([contact.namePrefix, formatDisplayName(summary.displayName), contact.nameSuffix], ' ')}
+          </Text>
+          {captions.filter(Boolean).map((caption, index) => (
+            <Text key={index} variant="secondary" color="textSecondary">
+              {caption}
+            </Text>
+          ))}
+          {contact.groups.length > 0 && (
+            <View style={styles.groups}>
+              {contact.groups.map((name) => (
+                <Badge key={name} label={name} />
+              ))}
+            </View>
+          )}
+        </View>
+      </View>
+      <ContactActions contact={contact} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  texts: { flex: 1 },
+  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+});

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm, type Resolver } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createContactData, type Contact } from '../../../domain/contact';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/navigation';
+import { createContactRecord } from '../../../services/createBook';
+import { useContact } from '../../../store/contacts';
+import { useServices } from '../../../store/services';
+import { StackHeader } from '../../../ui/headers/StackHeader';
+import { QueryView } from '../../../ui/QueryView';
+import { Screen, ScrollBody } from '../../../ui/Screen';
+import { ConfirmButtons } from '../../../ui/sheets/ConfirmButtons';
+import { useToasts } from '../../../ui/toasts/ToastProvider';
+import { useAction } from '../../../ui/useAction';
+import { useDiscardGuard } from '../../../ui/useDiscardGuard';
+import { ContactFormFields } from '../components/editor/ContactFormFields';
+import { createContactSchema, toContactRecord, toFormValues, type ContactFormValues } from '../services/contactForm';
+import { saveEditedContact } from '../services/saveEditedContact';
+
+function ContactEditor({
+  title,
+  bookId,
+  contact,
+}: {
+  title: string;
+  bookId: string;
+  contact: Contact | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { showToast } = useToasts();
+  const [original] = useState(
+    () => contact ?? createContactRecord(services, createContactData({ phones: [{ label: 'mobile', value: '' }] })),
+  );
+  const form = useForm<ContactFormValues>({
+    defaultValues: toFormValues(original),
+    // The schema names only the fields that have a rule, and passes the others through.
+    resolver: zodResolver(createContactSchema(original)) as unknown as Resolver<ContactFormValues>,
+  });
+  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
+
+  async function saveValues(values: ContactFormValues): Promise<void> {
+    await saveEditedContact(services, bookId, original, toContactRecord(values, original));
+    showToast(t('editor.saved'));
+    leaveAfterSave();
+  }
+  const save = useAction(() => form.handleSubmit(saveValues)());
+
+  return (
+    <Screen
+      header={<StackHeader leading="close" title={title} />}
+      footer={
+        <ConfirmButtons
+          label={t('common.save')}
+          isBusy={save.isRunning}
+          onPress={save.run}
+          onCancel={navigation.goBack}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <ScrollBody>
+          <ContactFormFields bookId={bookId} />
+        </ScrollBody>
+      </FormProvider>
+    </Screen>
+  );
+}
+
+function StoredContactEditor({ bookId, contactId }: { bookId: string; contactId: string }): ReactNode {
+  const { t } = useTranslation();
+  const contactQuery = useContact(contactId);
+  // Once the contact is loaded the form stays, whatever a later read returns.
+  if (contactQuery.data !== undefined)
+    return <ContactEditor title={t('editor.editTitle')} bookId={bookId} contact={contactQuery.data} />;
+  return (
+    <Screen header={<StackHeader leading="close" title={t('editor.editTitle')} />}>
+      <QueryView query={contactQuery}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { bookId, contactId } = route.params;
+  if (contactId) return <StoredContactEditor bookId={bookId} contactId={contactId} />;
+  return <ContactEditor title={t('contacts.newContact')} bookId={bookId} contact={null} />;
+}
