@@ -23,6 +23,7 @@ export interface BleAdvertisement {
 
 export interface BleConnectionListener {
   onPacket(packet: Uint8Array): void;
+  /** Called at most once, and not after `disconnect`. */
   onDisconnect(): void;
 }
 
@@ -37,11 +38,14 @@ export interface BleConnection {
 
 /** The sender's role. */
 export interface BleCentral {
-  /** Asks for permission if needed. Rejects with `BluetoothError` unless scanning can start. */
+  /** Asks for permission if needed. Rejects with `BluetoothError` unless the radio is usable. */
   requestAccess(): Promise<void>;
   /** Reports when the radio, which both roles share, is switched on or off. Call it after a `requestAccess` of either role settles. */
   onPowerChange(listener: (isPoweredOn: boolean) => void): Unsubscribe;
-  /** Reports each receiver repeatedly for as long as it advertises. */
+  /**
+   * Reports each receiver repeatedly for as long as it advertises. Run one scan at a time. `onError` ends the scan, and
+   * is the only source of the problem `locationOff`.
+   */
   startScan(onAdvertisement: (advertisement: BleAdvertisement) => void, onError: (error: Error) => void): Unsubscribe;
   /** Makes one attempt, with a timeout. Notifications that are sent right after it resolves can be lost. */
   connect(deviceId: string, listener: BleConnectionListener): Promise<BleConnection>;
