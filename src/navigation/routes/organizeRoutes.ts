@@ -9,4 +9,6 @@ export type OrganizeTabRoutes = {
 export type OrganizeFlowRoutes = {
   /** Starts at the cluster that holds `contactId`. */
   MergeDuplicates: { bookId: string; contactId: string };
+  /** Merges hand-picked contacts. The screen itself explains when there are too few or too many. */
+  MergeSelection: { bookId: string; contactIds: string[] };
 };
