@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { MoreScreen } from './screens/MoreScreen';
 
-export const moreFeature: Feature = {};
+export const moreFeature: Feature = { tabScreens: { More: MoreScreen } };

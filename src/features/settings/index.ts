@@ -1,3 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { AboutScreen } from './screens/AboutScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
-export const settingsFeature: Feature = {};
+export const settingsFeature: Feature = { tabScreens: { Settings: SettingsScreen, About: AboutScreen } };

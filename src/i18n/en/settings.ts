@@ -1,1 +1,44 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  protection: 'Protection',
+  deleteProtection: 'Delete protection',
+  deleteProtectionCaption: 'Type the count before deleting more than 10 contacts',
+  retention: 'Keep in Trash for',
+  dayCount_one: '{{count, number}} day',
+  dayCount_other: '{{count, number}} days',
+  shortenRetentionTitle: 'Keep items for only {{count, number}} days?',
+  shortenRetentionMessage: 'Anything that has been in Trash longer than that is deleted now, for good.',
+  reminders: 'Birthday reminders',
+  duplicates: 'Find duplicates by',
+  duplicateKeys: { name: 'Same name', phone: 'Same phone number', email: 'Same e-mail address' },
+  lastDuplicateKey: 'At least one stays on',
+  general: 'General',
+  appearance: 'Appearance',
+  appearances: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  languages: { system: 'Same as phone', en: 'English', zh: '简体中文' },
+  feedback: 'Send feedback',
+  feedbackSubject: 'Cardshelf {{version}} feedback',
+  noMailApp: 'No mail app is set up. You can write to {{address}}.',
+  about: 'About Cardshelf',
+  version: 'Version {{version}}',
+  privacy: 'Your privacy',
+  privacyTopics: {
+    storage: {
+      title: 'Stored on this phone',
+      text: 'No account, no server, no ads and no tracking. Cardshelf never connects to the internet.',
+    },
+    transfer: {
+      title: 'Sent only when you say so',
+      text: 'Transfers go straight to the other phone, encrypted, after you both compare a code.',
+    },
+    system: {
+      title: 'What your phone may sync',
+      text: 'Contacts that you write to the phone follow its own accounts, such as iCloud or Google. On iPhone, your device backup includes your books.',
+    },
+    backups: {
+      title: 'Yours to take',
+      text: 'Deleting the app deletes its books and snapshots. Export a backup now and then, and keep it somewhere safe.',
+    },
+  },
+} as const;
