@@ -1,19 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './dev/scripts/findChromium';
 
 const STATIC_PREVIEW_PORT = 8097;
 /** Set PREVIEW_URL to test a preview that is already running, instead of a fresh static export. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
-
-function findChromium(): string {
-  const candidates = [
-    process.env.CHROMIUM_PATH,
-    ...['chromium', 'chromium-browser', 'google-chrome'].map((name) => which.sync(name, { nothrow: true })),
-  ];
-  const executablePath = candidates.find(Boolean);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 export default defineConfig({
   outputDir: 'build/playwright',
