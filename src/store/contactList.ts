@@ -11,14 +11,15 @@ import {
 } from '../database/contactLists';
 import type { SqlReader } from '../database/database';
 import { groupBy } from '../domain/collections';
+import { PAGE_SIZE, usePagedItem } from './paging';
 import { useDatabaseQuery } from './queries';
-
-const PAGE_SIZE = 100;
 
 /** Where a list gets its rows. `key` identifies the content for the cache. */
 export interface ContactSource {
   key: unknown;
   hasSectionTitles: boolean;
+  /** Set when the count is known without a read. */
+  contactCount?: number;
   readPage(reader: SqlReader, offset: number, limit: number): Promise<ListedContact[]>;
   readSections(reader: SqlReader): Promise<ContactSection[]>;
   readIds(reader: SqlReader): Promise<readonly string[]>;
@@ -39,6 +40,7 @@ export function createIdSource(key: unknown, contactIds: readonly string[]): Con
   return {
     key,
     hasSectionTitles: false,
+    contactCount: contactIds.length,
     readPage: (reader, offset, limit) => listContactsByIds(reader, contactIds.slice(offset, offset + limit)),
     readSections: async () => [{ sectionIndex: 0, contactCount: contactIds.length }],
     readIds: async () => contactIds,
@@ -51,6 +53,8 @@ export interface FirstPage {
 }
 
 export interface ContactListState {
+  /** The source of the rows that are shown. */
+  source: ContactSource;
   /** Keeps the previous source's rows while those of a new source load. */
   firstPageQuery: UseQueryResult<FirstPage>;
   /** Covers only the first page until all contacts are counted. */
@@ -83,19 +87,13 @@ export function useContactList(source: ContactSource): ContactListState {
   const pageSections = useMemo(() => firstPage && getPageSections(firstPage), [firstPage]);
   const allSections = hasMorePages ? sectionsQuery.data : pageSections;
   return {
+    source: shownSource,
     firstPageQuery,
     sections: allSections ?? pageSections ?? [],
-    contactCount: allSections?.reduce((sum, section) => sum + section.contactCount, 0),
+    contactCount: shownSource.contactCount ?? allSections?.reduce((sum, section) => sum + section.contactCount, 0),
   };
 }
 
-/** Returns the contact at `contactIndex`, or undefined while its page loads. The rows of one page share one read. */
 export function useListedContact({ source, contacts }: FirstPage, contactIndex: number): ListedContact | undefined {
-  const pageIndex = Math.floor(contactIndex / PAGE_SIZE);
-  const pageQuery = useDatabaseQuery(
-    ['contactPage', source.key, pageIndex],
-    ({ database }) => source.readPage(database, pageIndex * PAGE_SIZE, PAGE_SIZE),
-    { enabled: pageIndex > 0 },
-  );
-  return (pageIndex === 0 ? contacts : pageQuery.data)?.[contactIndex % PAGE_SIZE];
+  return usePagedItem(['contactPage', source.key], contacts, contactIndex, source.readPage);
 }

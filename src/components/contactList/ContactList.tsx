@@ -1,8 +1,10 @@
 import { hashKey } from '@tanstack/react-query';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { ContactSection } from '../../database/contactLists';
+import type { ContactSummary } from '../../domain/contact';
 import { SECTION_TITLES } from '../../domain/listKeys';
 import { useListedContact, type ContactListState, type FirstPage } from '../../store/contactList';
 import type { SelectionStore } from '../../store/selection';
@@ -22,12 +24,15 @@ const MIN_INDEXED_ITEM_COUNT = 20;
 interface RowOptions {
   selectionStore: SelectionStore;
   highlightedContactId?: string;
+  renderRowAction?: (contact: ContactSummary) => ReactNode;
   onOpenContact?: (contactId: string) => void;
 }
 
 interface ListOptions extends RowOptions {
   /** Scrolls with the rows, and stays when there are none. */
   header?: ReactNode;
+  /** Set when `header` holds the inputs that change the source. They then stay in view, and above the keyboard. */
+  hasHeaderInputs?: boolean;
   emptyState: ReactNode;
 }
 
@@ -36,6 +41,7 @@ function PagedContactRow({
   contactIndex,
   selectionStore,
   highlightedContactId,
+  renderRowAction,
   onOpenContact,
 }: RowOptions & { firstPage: FirstPage; contactIndex: number }): ReactNode {
   const contact = useListedContact(firstPage, contactIndex);
@@ -45,15 +51,21 @@ function PagedContactRow({
       contact={contact}
       selectionStore={selectionStore}
       isHighlighted={contact.id === highlightedContactId}
+      renderAction={renderRowAction}
       onOpen={onOpenContact}
     />
   );
+}
+
+function InputScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SPACING.xxxl} />;
 }
 
 function LoadedContactList({
   firstPage,
   sections,
   header,
+  hasHeaderInputs,
   emptyState,
   ...rowOptions
 }: ListOptions & { firstPage: FirstPage; sections: ContactSection[] }): ReactNode {
@@ -63,9 +75,9 @@ function LoadedContactList({
   const { hasSectionTitles } = firstPage.source;
   const layout = useMemo(() => computeListLayout(sections, hasSectionTitles), [sections, hasSectionTitles]);
   const hasIndex = hasSectionTitles && layout.items.length >= MIN_INDEXED_ITEM_COUNT;
+  const itemStyle = [styles.item, hasIndex && styles.itemBesideIndex];
 
-  // A header holds the inputs that change the source, so a list with one keeps its position.
-  const scrollResetKey = header ? null : hashKey([firstPage.source.key]);
+  const scrollResetKey = hasHeaderInputs ? null : hashKey([firstPage.source.key]);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
@@ -79,7 +91,7 @@ function LoadedContactList({
   function renderItem({ item: section, index }: ListRenderItemInfo<SectionLayout>): ReactElement {
     const offset = getOffsetInSection(section, index);
     return (
-      <View style={[styles.item, hasIndex && styles.itemBesideIndex]}>
+      <View style={itemStyle}>
         {offset === -1 ? (
           <Text role="heading" variant="label" color="textSecondary" style={styles.sectionTitle}>
             {SECTION_TITLES[section.sectionIndex]}
@@ -102,8 +114,9 @@ function LoadedContactList({
         renderItem={renderItem}
         getItemType={(section, index) => (getOffsetInSection(section, index) === -1 ? 'title' : 'contact')}
         stickyHeaderIndices={hasSectionTitles ? layout.sections.map((section) => section.firstItemIndex) : undefined}
-        ListHeaderComponent={header ? <View style={[styles.item, styles.header]}>{header}</View> : null}
+        ListHeaderComponent={header ? <View style={[itemStyle, styles.header]}>{header}</View> : null}
         ListEmptyComponent={<View>{emptyState}</View>}
+        renderScrollComponent={hasHeaderInputs ? InputScrollView : undefined}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={!hasIndex}

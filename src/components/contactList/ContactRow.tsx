@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ContactSummary } from '../../domain/contact';
 import { joinNonEmpty } from '../../domain/text';
@@ -9,6 +10,7 @@ import { CheckMark } from '../../ui/ChoiceRow';
 import { playHaptic } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { ROW_LAYOUT, RowContent } from '../../ui/RowContent';
+import { SPACING } from '../../ui/theme/metrics';
 import { createStyleHook } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ContactAvatar } from '../ContactAvatar';
@@ -17,6 +19,8 @@ interface ContactRowProps {
   contact: ContactSummary;
   selectionStore: SelectionStore;
   isHighlighted: boolean;
+  /** A control at the end of the row, outside of selection mode. */
+  renderAction?: (contact: ContactSummary) => ReactNode;
   onOpen?: (contactId: string) => void;
 }
 
@@ -24,6 +28,7 @@ export const ContactRow = memo(function ContactRow({
   contact,
   selectionStore,
   isHighlighted,
+  renderAction,
   onOpen,
 }: ContactRowProps): ReactNode {
   const { t } = useTranslation();
@@ -32,6 +37,7 @@ export const ContactRow = memo(function ContactRow({
   const isSelected = useStore(selectionStore, (state) => state.selectedIds.has(contact.id));
   const title = formatDisplayName(contact.displayName);
   const subtitle = formatPhone(contact.subtitle);
+  const hasAction = renderAction !== undefined && !isSelecting;
 
   function toggleSelection(): void {
     playHaptic(isSelecting ? 'selection' : 'longPress');
@@ -39,25 +45,30 @@ export const ContactRow = memo(function ContactRow({
   }
 
   return (
-    <Touchable
-      role={isSelecting ? 'checkbox' : 'button'}
-      aria-label={joinNonEmpty([title, subtitle, contact.isFavorite ? t('fields.names.isFavorite') : ''], ', ')}
-      aria-checked={isSelecting ? isSelected : undefined}
-      accessibilityActions={[{ name: 'longpress', label: t('contactList.select') }]}
-      onAccessibilityAction={toggleSelection}
-      feedback="highlight"
-      onPress={isSelecting ? toggleSelection : () => onOpen?.(contact.id)}
-      onLongPress={toggleSelection}
-      style={[styles.row, isHighlighted && !isSelecting && styles.highlightedRow]}
-    >
-      {isSelecting && <CheckMark isChecked={isSelected} />}
-      <RowContent leading={<ContactAvatar contact={contact} />} title={title} subtitle={subtitle} maxLineCount={1} />
-      {contact.isFavorite && <Icon name="star" size={18} color="favorite" />}
-    </Touchable>
+    <View style={[styles.container, hasAction && styles.besideAction]}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={joinNonEmpty([title, subtitle, contact.isFavorite ? t('fields.names.isFavorite') : ''], ', ')}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={[{ name: 'longpress', label: t('contactList.select') }]}
+        onAccessibilityAction={toggleSelection}
+        feedback="highlight"
+        onPress={isSelecting ? toggleSelection : () => onOpen?.(contact.id)}
+        onLongPress={toggleSelection}
+        style={[styles.row, hasAction && styles.besideAction, isHighlighted && !isSelecting && styles.highlightedRow]}
+      >
+        {isSelecting && <CheckMark isChecked={isSelected} />}
+        <RowContent leading={<ContactAvatar contact={contact} />} title={title} subtitle={subtitle} maxLineCount={1} />
+        {contact.isFavorite && <Icon name="star" size={18} color="favorite" />}
+      </Touchable>
+      {hasAction && renderAction(contact)}
+    </View>
   );
 });
 
 const useStyles = createStyleHook((colors) => ({
-  row: { ...ROW_LAYOUT, minHeight: 62 },
+  container: { flexDirection: 'row', alignItems: 'center' },
+  row: { ...ROW_LAYOUT, flex: 1, minHeight: 62 },
+  besideAction: { paddingRight: SPACING.xs },
   highlightedRow: { backgroundColor: colors.primaryTint },
 }));

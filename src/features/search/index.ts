@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { AdvancedSearchScreen } from './screens/AdvancedSearchScreen';
 
-export const searchFeature: Feature = {};
+export const searchFeature: Feature = { tabScreens: { AdvancedSearch: AdvancedSearchScreen } };

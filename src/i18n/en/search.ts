@@ -1,1 +1,32 @@
-export const search = {} as const;
+export const search = {
+  title: 'Advanced search',
+  clear: 'Clear',
+  combinators: { and: 'Match all (AND)', or: 'Match any (OR)' },
+  field: 'Field {{position}}',
+  operator: 'Condition {{position}}',
+  value: 'Value {{position}}',
+  fieldTitle: 'Search in',
+  valuePlaceholder: 'Text to find',
+  phonePlaceholder: 'Number or part of it',
+  datePlaceholder: 'YYYY-MM-DD or MM-DD',
+  addCondition: 'Add condition',
+  removeCondition: 'Remove condition {{position}}',
+  operators: {
+    contains: 'contains',
+    equals: 'equals',
+    startsWith: 'starts with',
+    endsWith: 'ends with',
+    empty: 'is empty',
+    notEmpty: 'is not empty',
+  },
+  presenceOperators: { empty: 'is not set', notEmpty: 'is set' },
+  searching: 'Searching',
+  resultCount_one: '{{count, number}} result',
+  resultCount_other: '{{count, number}} results',
+  start: {
+    title: 'Search any field',
+    message: 'Results appear as you type. Choose “is empty” to find what’s missing.',
+  },
+  noResults: { title: 'No results', message: 'Nobody in “{{name}}” matches. Try changing a condition.' },
+  missingBook: { title: 'This book is gone', message: 'It was deleted. You can restore it from Backups.' },
+} as const;

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { ContactList } from '../../../../components/contactList/ContactList';
+import { PendingChangesRow } from '../../../../components/deviceSync/PendingChangesRow';
+import { SelectionScreen } from '../../../../components/selection/SelectionScreen';
 import type { ContactFilter } from '../../../../database/contactLists';
 import type { AddressBook } from '../../../../domain/book';
 import { createFilterSource, useContactList } from '../../../../store/contactList';
 import { useGroups } from '../../../../store/groups';
 import { useSelectionStore } from '../../../../store/selection';
-import { Screen } from '../../../../ui/Screen';
 import { ContactListEmptyState } from './ContactListEmptyState';
 import { ContactListHeader } from './ContactListHeader';
 
@@ -24,7 +25,10 @@ export function ContactListPane({ book, highlightedContactId, onOpenContact }: C
   const selectionStore = useSelectionStore();
 
   return (
-    <Screen
+    <SelectionScreen
+      bookId={book.id}
+      list={list}
+      selectionStore={selectionStore}
       header={
         <ContactListHeader
           book={book}
@@ -35,6 +39,7 @@ export function ContactListPane({ book, highlightedContactId, onOpenContact }: C
         />
       }
     >
+      <PendingChangesRow book={book} />
       <ContactList
         list={list}
         selectionStore={selectionStore}
@@ -42,6 +47,6 @@ export function ContactListPane({ book, highlightedContactId, onOpenContact }: C
         onOpenContact={onOpenContact}
         emptyState={<ContactListEmptyState filter={filter} onChangeFilter={setChosenFilter} />}
       />
-    </Screen>
+    </SelectionScreen>
   );
 }
