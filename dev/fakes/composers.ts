@@ -37,7 +37,10 @@ export function createFakeComposers({ dialogs, system }: FakeEnvironment): FakeC
         { ...draft, attachments: attachments.map((file) => getFileName(file.path)) },
         composers.isMailAvailable,
       ),
-    shareText: (text) => showComposer('Share sheet', { text }, true),
+    async shareText(text) {
+      const result = await showComposer('Share sheet', { text }, true);
+      return result === 'sent' ? 'opened' : result;
+    },
   };
   return composers;
 }

@@ -1,1 +1,49 @@
-export const birthdays = {} as const;
+export const birthdays = {
+  title: 'Birthdays',
+  upcoming: 'Upcoming birthdays',
+  tomorrow: 'Tomorrow',
+  inDays: 'In {{dayCount, number}} days',
+  dateAndAge: '{{date}} • turns {{age, number}}',
+  ranges: { upcoming: 'Next 30 days', year: 'Whole year' },
+  reminderFor: 'Reminder for {{name}}',
+  greeting: {
+    action: 'Send a greeting to {{name}}',
+    subject: 'Happy birthday!',
+    body: 'Happy birthday, {first}! Wishing you a wonderful day and a great year ahead.',
+  },
+  settings: {
+    title: 'Reminders',
+    time: 'Reminder time',
+    daysBefore: 'Remind me',
+    sameDay: 'On the day',
+    dayCountBefore_one: '{{count, number}} day before',
+    dayCountBefore_other: '{{count, number}} days before',
+  },
+  enableAll: {
+    action: 'Turn on for all',
+    done: 'Reminders are on for every birthday',
+  },
+  permissionDenied: 'Notifications are off for Cardshelf, so reminders can’t reach you. Birthdays still show here.',
+  schedulingFailed: 'Couldn’t update your birthday reminders. Cardshelf will try again the next time you open it.',
+  empty: {
+    upcoming: { title: 'No birthdays coming up', message: 'Nobody in your books has a birthday in the next 30 days.' },
+    year: {
+      title: 'No birthdays yet',
+      message: 'Add a birthday to a contact, and Cardshelf will remind you every year.',
+    },
+    showYear: 'Show the whole year',
+    openContacts: 'Go to Contacts',
+  },
+  notification: {
+    channelName: 'Birthday reminders',
+    today_one: 'Birthday today',
+    today_other: '{{count, number}} birthdays today',
+    tomorrow_one: 'Birthday tomorrow',
+    tomorrow_other: '{{count, number}} birthdays tomorrow',
+    later_one: 'Birthday in {{dayCount, number}} days',
+    later_other: '{{count, number}} birthdays in {{dayCount, number}} days',
+    nameSeparator: ', ',
+    overflowTitle: 'More birthdays are coming up',
+    overflowBody: 'Open Cardshelf to see who’s next and to keep your reminders going.',
+  },
+} as const;
