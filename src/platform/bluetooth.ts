@@ -43,7 +43,7 @@ export interface BleCentral {
   /** Reports when the radio, which both roles share, is switched on or off. Call it after a `requestAccess` of either role settles. */
   onPowerChange(listener: (isPoweredOn: boolean) => void): Unsubscribe;
   /**
-   * Reports each receiver repeatedly for as long as it advertises. Run one scan at a time. `onError` ends the scan, and
+   * Reports each receiver repeatedly for as long as it advertises. Scans may overlap. `onError` ends the scan, and
    * is the only source of the problem `locationOff`.
    */
   startScan(onAdvertisement: (advertisement: BleAdvertisement) => void, onError: (error: Error) => void): Unsubscribe;

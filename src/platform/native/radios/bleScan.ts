@@ -1,57 +1,60 @@
 import { BleErrorCode, ScanMode, type BleError, type Device } from 'react-native-ble-plx';
-import type { BleCentral } from '../../bluetooth';
+import type { BleAdvertisement, BleCentral } from '../../bluetooth';
 import { getBleManager, translateBleError } from './bleManager';
 import { readAdvertisementId, SERVICE_UUID } from './gattProfile';
 
+interface ScanListener {
+  onAdvertisement: (advertisement: BleAdvertisement) => void;
+  onError: (error: Error) => void;
+}
+
 const THROTTLE_RETRY_DELAY_MS = 3000;
+
+/** The manager has a single scan, which runs while this set is not empty. */
+const listeners = new Set<ScanListener>();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+function startNativeScan(): void {
+  // Without `allowDuplicates`, iOS reports each peripheral only once.
+  const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
+  getBleManager().startDeviceScan([SERVICE_UUID], options, handleScanEvent).catch(handleScanError);
+}
+
+function stopNativeScan(): void {
+  clearTimeout(retryTimer);
+  // It rejects only for a destroyed manager, and the app never destroys it.
+  void getBleManager().stopDeviceScan();
+}
 
 /** Android refuses a sixth scan within 30 seconds. */
 function isThrottleError(error: BleError): boolean {
   return error.errorCode === BleErrorCode.ScanStartFailed && /throttle/i.test(error.reason ?? '');
 }
 
+function handleScanError(error: BleError): void {
+  stopNativeScan();
+  if (isThrottleError(error)) {
+    retryTimer = setTimeout(startNativeScan, THROTTLE_RETRY_DELAY_MS);
+    return;
+  }
+  const failedListeners = [...listeners];
+  listeners.clear();
+  for (const { onError } of failedListeners) onError(translateBleError(error));
+}
+
+function handleScanEvent(error: BleError | null, device: Device | null): void {
+  if (error) handleScanError(error);
+  const advertisementId = device && readAdvertisementId(device);
+  if (!advertisementId) return;
+  const advertisement = { deviceId: device.id, advertisementId, rssi: device.rssi };
+  for (const { onAdvertisement } of listeners) onAdvertisement(advertisement);
+}
+
 export const startScan: BleCentral['startScan'] = (onAdvertisement, onError) => {
-  const manager = getBleManager();
-  let isStopped = false;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function startNativeScan(): void {
-    // Without `allowDuplicates`, iOS reports each peripheral only once.
-    const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
-    manager.startDeviceScan([SERVICE_UUID], options, handleScanEvent).catch(handleError);
-  }
-
-  function stopNativeScan(): void {
-    // It rejects only after the manager is destroyed, when no scan is running.
-    manager.stopDeviceScan().catch(() => undefined);
-  }
-
-  function handleError(error: BleError): void {
-    if (isStopped) return;
-    if (isThrottleError(error)) {
-      stopNativeScan();
-      retryTimer = setTimeout(startNativeScan, THROTTLE_RETRY_DELAY_MS);
-    } else {
-      stopScan();
-      onError(translateBleError(error));
-    }
-  }
-
-  function handleScanEvent(error: BleError | null, device: Device | null): void {
-    if (error) handleError(error);
-    if (!device) return;
-    const advertisementId = readAdvertisementId(device);
-    if (advertisementId) onAdvertisement({ deviceId: device.id, advertisementId, rssi: device.rssi });
-  }
-
-  function stopScan(): void {
-    // The manager has one scan, so a repeated call would stop a later caller's.
-    if (isStopped) return;
-    isStopped = true;
-    clearTimeout(retryTimer);
-    stopNativeScan();
-  }
-
-  startNativeScan();
-  return stopScan;
+  const listener = { onAdvertisement, onError };
+  listeners.add(listener);
+  if (listeners.size === 1) startNativeScan();
+  return () => {
+    if (listeners.delete(listener) && listeners.size === 0) stopNativeScan();
+  };
 };
