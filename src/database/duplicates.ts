@@ -65,3 +65,12 @@ export function deleteDismissals(transaction: Transaction, dismissalIds: readonl
     [JSON.stringify(dismissalIds)],
   );
 }
+
+/** Returns those of `contactIds` that are linked to one of the phone's own contacts. */
+export async function filterLinkedIds(reader: SqlReader, contactIds: readonly string[]): Promise<Set<string>> {
+  const rows = await reader.queryRows<{ contactId: string }>(
+    `SELECT contact_id AS contactId FROM device_links WHERE contact_id IN ${JSON_LIST}`,
+    [JSON.stringify(contactIds)],
+  );
+  return new Set(rows.map((row) => row.contactId));
+}

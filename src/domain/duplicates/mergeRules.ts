@@ -34,6 +34,10 @@ function countNameParts({ firstName, middleName, lastName }: ContactData): numbe
   return [firstName, middleName, lastName].filter(Boolean).length;
 }
 
+function hasCapitalizedName(contact: ContactData): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(getFullName(contact));
+}
+
 function sortDescending<TItem>(items: readonly TItem[], getScore: (item: TItem) => number): TItem[] {
   return items
     .map((item, index) => ({ item, index, score: getScore(item) }))
@@ -41,9 +45,10 @@ function sortDescending<TItem>(items: readonly TItem[], getScore: (item: TItem) 
     .map(({ item }) => item);
 }
 
-/** Returns `members` in the order that the other functions expect: the most complete contact supplies the defaults. */
+/** Returns `members` in merge order: the contact with the most values first, and on a tie `Sam` before `sam`. */
 export function sortByCompleteness<TContact extends ContactData>(members: readonly TContact[]): TContact[] {
-  return sortDescending(members, countValues);
+  const membersBySpelling = sortDescending(members, (member) => Number(hasCapitalizedName(member)));
+  return sortDescending(membersBySpelling, countValues);
 }
 
 function listDistinctValues(values: readonly (string | null)[]): string[] {
