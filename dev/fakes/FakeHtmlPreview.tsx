@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 import type { HtmlPreviewProps } from '../../src/platform/views';
 
-export function FakeHtmlPreview(props: HtmlPreviewProps): ReactNode {
-  return null;
+/** Shows the source of `html`, so that a test can read it. */
+export function FakeHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps): ReactNode {
+  return <Text aria-label={accessibilityLabel}>{html}</Text>;
 }

@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { PrintScreen } from './screens/PrintScreen';
 
-export const printFeature: Feature = {};
+export const printFeature: Feature = { flowScreens: { Print: PrintScreen } };
