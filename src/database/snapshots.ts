@@ -1,5 +1,6 @@
 import type { Snapshot } from '../domain/snapshot';
 import type { SqlReader, Transaction } from './database';
+import { JSON_LIST } from './rows';
 
 const SELECT_SNAPSHOTS = `
   SELECT id, book_id AS bookId, book_name AS bookName, book_revision AS bookRevision, reason, label,
@@ -27,4 +28,8 @@ export async function insertSnapshot(
     'INSERT INTO snapshot_photos (snapshot_id, photo_hash) SELECT ?, value FROM json_each(?)',
     [id, JSON.stringify(photoHashes)],
   );
+}
+
+export async function deleteSnapshotRows(transaction: Transaction, snapshotIds: readonly string[]): Promise<void> {
+  await transaction.executeStatement(`DELETE FROM snapshots WHERE id IN ${JSON_LIST}`, [JSON.stringify(snapshotIds)]);
 }

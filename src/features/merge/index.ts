@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/feature';
+import { MergeScreen } from './screens/MergeScreen';
 
-export const mergeFeature: Feature = {};
+export const mergeFeature: Feature = { flowScreens: { Merge: MergeScreen } };

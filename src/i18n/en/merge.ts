@@ -1,1 +1,32 @@
-export const merge = {} as const;
+export const merge = {
+  title: 'Review merge',
+  target: 'Merge into {{name}}',
+  changeTarget: 'Change the book to merge into',
+  pickTarget: 'Merge into',
+  new: 'New',
+  updated: 'Updated',
+  unchanged: 'Unchanged',
+  keepBoth: 'Keep both',
+  keepBothFor: 'Keep both for {{name}}',
+  combine: 'Combine',
+  combineFor: 'Combine {{name}}',
+  keptBoth: 'Yours stays as it is. This one is added as a separate contact.',
+  addedValue: '{{field}} added: {{newValue}}',
+  replacedValue: '{{field}}: {{oldValue}} becomes {{newValue}}',
+  fieldPrefix: '{{field}}: ',
+  photoReplaced: 'New photo replaces yours',
+  newGroups_one: '{{count, number}} new group is created.',
+  newGroups_other: '{{count, number}} new groups are created.',
+  snapshotNotice: 'Nothing is removed. A snapshot of {{name}} is saved first, so you can go back.',
+  confirm: 'Merge',
+  merging: 'Merging into {{name}}',
+  merged: 'Merged into {{name}}',
+  noChanges: {
+    title: 'Nothing to merge',
+    message: '{{name}} already has all of these contacts and their details.',
+  },
+  noBooks: {
+    title: 'No book to merge into',
+    message: 'Create a book, and these contacts will go into it.',
+  },
+} as const;

@@ -1,1 +1,28 @@
-export const received = {} as const;
+export const received = {
+  title: 'Received',
+  untitled: 'Contacts',
+  unread: 'New',
+  sender: 'From {{peerName}}',
+  source: '“{{name}}” from {{peerName}}',
+  contacts: 'Contacts',
+  noContacts: 'This package holds no contacts.',
+  mergeIntoBook: 'Merge into a book',
+  keep: 'Keep as a new book',
+  keepHint: 'Separate from your other books',
+  keptName: '{{name}} from {{peerName}}',
+  keeping: 'Creating “{{name}}”',
+  makeLocal: 'Make local book',
+  makeLocalHint: 'Use it as this phone’s contacts',
+  makeLocalMessage: 'It is saved as a book first. You review every change before your phone’s contacts are touched.',
+  delete: 'Delete package',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage:
+    'Contacts that you merged or kept as a book stay. To get the others back, {{peerName}} has to send them again.',
+  deleted: 'Deleted “{{name}}”',
+  empty: {
+    title: 'Nothing received yet',
+    message: 'Books and contacts from a nearby phone wait here until you decide what to do with them.',
+    action: 'Open Transfer',
+  },
+  missing: { title: 'This package is gone', message: 'It was deleted from Received.' },
+} as const;

@@ -2,42 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeEntry } from '../../../../components/contactFields';
+import { ContactQrSheet } from '../../../../components/fileExport/ContactQrSheet';
 import type { Contact } from '../../../../domain/contact';
 import { useAppNavigation } from '../../../../navigation/navigation';
-import { IconCircle, type IconName } from '../../../../ui/Icon';
+import { RoundAction } from '../../../../ui/RoundAction';
 import { useSheets } from '../../../../ui/sheets/useSheets';
-import { Text } from '../../../../ui/Text';
-import type { Tone } from '../../../../ui/theme/colors';
-import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../../ui/theme/metrics';
-import { Touchable } from '../../../../ui/Touchable';
+import { SPACING } from '../../../../ui/theme/metrics';
 import { useAction } from '../../../../ui/useAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { buildCallUrl, buildMailUrl, buildSmsUrl } from '../../services/contactUrls';
-
-interface RoundActionProps {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
-
-function RoundAction({ icon, tone, label, isDisabled, onPress }: RoundActionProps): ReactNode {
-  return (
-    <Touchable
-      role="button"
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.action, isDisabled && styles.disabledAction]}
-    >
-      <IconCircle name={icon} tone={tone} size={46} />
-      <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 const CHANNELS = [
   { name: 'call', icon: 'call', tone: 'success', fieldName: 'phones', buildUrl: buildCallUrl },
@@ -48,7 +21,7 @@ const CHANNELS = [
 export function ContactActions({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { chooseOption } = useSheets();
+  const { chooseOption, openSheet } = useSheets();
   const openUrl = useOpenUrl();
 
   const openChannel = useAction(async ({ name, fieldName, tone, buildUrl }: (typeof CHANNELS)[number]) => {
@@ -60,6 +33,8 @@ export function ContactActions({ contact }: { contact: Contact }): ReactNode {
       options.length > 1 ? await chooseOption({ title: t(`contacts.detail.${name}`), options }) : options[0]?.value;
     if (value) openUrl(buildUrl(value));
   });
+
+  const showQrCode = useAction(() => openSheet(() => <ContactQrSheet contact={contact} />));
 
   function transferContact(): void {
     navigation.navigate('SendContacts', {
@@ -80,12 +55,11 @@ export function ContactActions({ contact }: { contact: Contact }): ReactNode {
         />
       ))}
       <RoundAction icon="swap-horiz" tone="warning" label={t('contacts.detail.transfer')} onPress={transferContact} />
+      <RoundAction icon="qr-code" tone="purple" label={t('contacts.detail.qrCode')} onPress={showQrCode.run} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
-  action: { flex: 1, alignItems: 'center', gap: 6 },
-  disabledAction: { opacity: 0.4 },
 });
