@@ -1,3 +1,4 @@
+import { addYears } from 'date-fns/addYears';
 import { createEmitter } from '../../src/domain/emitter';
 import type {
   NotificationAdapter,
@@ -11,6 +12,8 @@ const MAX_REQUEST_COUNT = { ios: 64, android: 500 };
 export interface FakeNotifications extends NotificationAdapter {
   permission: NotificationPermission;
   listRequests(): NotificationRequest[];
+  /** Returns when the system would next deliver each request. */
+  listNextTriggerDates(): Date[];
   /** Taps a notification. Before the app has subscribed, it is the tap that launches the app. */
   openNotification(): void;
 }
@@ -25,6 +28,12 @@ export function createFakeNotifications({ dialogs, system }: FakeEnvironment): F
 
   function assertChannelExists(): void {
     if (isAndroid && !hasChannel) throw new Error('configureChannel has not been called');
+  }
+
+  function getNextTriggerDate({ trigger: { year, month, day, hour, minute } }: NotificationRequest): Date {
+    const currentDate = new Date(system.getCurrentTime());
+    const date = new Date(year ?? currentDate.getFullYear(), month - 1, day, hour, minute);
+    return year === null && date < currentDate ? addYears(date, 1) : date;
   }
 
   const notifications: FakeNotifications = {
@@ -47,6 +56,7 @@ export function createFakeNotifications({ dialogs, system }: FakeEnvironment): F
       return notifications.permission;
     },
     listRequests: () => [...requestById.values()],
+    listNextTriggerDates: () => notifications.listRequests().map(getNextTriggerDate),
     listScheduledNotifications: async () =>
       notifications.listRequests().map(({ id, title, body }) => ({ id, title, body })),
     async scheduleNotification(request) {
