@@ -2,6 +2,7 @@ import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SystemAdapter } from '../../platform/system';
+import { useToasts } from '../toasts/ToastProvider';
 import { useRequiredContext } from '../useRequiredContext';
 import { createSheetStore, type OpenSheet } from './sheetStore';
 import { SheetView } from './SheetView';
@@ -19,7 +20,9 @@ interface SheetProviderProps {
 
 /** Draws the open sheets over `children`. Screen readers and the Back button reach only the top sheet. */
 export function SheetProvider({ onBackButton, children }: SheetProviderProps): ReactNode {
-  const [store] = useState(createSheetStore);
+  const { dismissToast } = useToasts();
+  // An earlier toast would cover the new sheet.
+  const [store] = useState(() => createSheetStore(dismissToast));
   const { entries, openSheet } = useStore(store);
   const topEntry = entries.findLast((entry) => !entry.isClosing);
 

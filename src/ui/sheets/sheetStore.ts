@@ -31,7 +31,7 @@ export interface SheetState {
   openSheet: OpenSheet;
 }
 
-export function createSheetStore(): StoreApi<SheetState> {
+export function createSheetStore(onOpen: () => void): StoreApi<SheetState> {
   let nextId = 0;
   return createStore<SheetState>((set, get) => ({
     entries: [],
@@ -50,6 +50,7 @@ export function createSheetStore(): StoreApi<SheetState> {
 
         options.signal?.addEventListener('abort', dismiss);
         Keyboard.dismiss();
+        onOpen();
         set({
           entries: [
             ...get().entries,

@@ -8,6 +8,7 @@ interface Toasts {
   /** Confirms a change. `undo` adds an Undo button, and its failure is shown. */
   showToast: (message: string, options?: { undo?: () => Promise<unknown> }) => void;
   showErrorToast: (message: string) => void;
+  dismissToast: () => void;
 }
 
 const ToastContext = createContext<Toasts | null>(null);
