@@ -78,22 +78,27 @@ export function listContactSections(reader: SqlReader, filter: ContactFilter): P
   );
 }
 
+/** Reads the `id` column of `sql` as one JSON array, which crosses the native bridge faster than a row per id. */
+async function queryIds(reader: SqlReader, sql: string, parameters: readonly SqlValue[]): Promise<string[]> {
+  const [row] = await reader.queryRows<{ ids: string }>(`SELECT json_group_array(id) AS ids FROM (${sql})`, parameters);
+  return JSON.parse(row?.ids ?? '[]') as string[];
+}
+
 /** Returns the ids of all matching contacts, in list order. */
-export async function listContactIds(reader: SqlReader, filter: ContactFilter): Promise<string[]> {
+export function listContactIds(reader: SqlReader, filter: ContactFilter): Promise<string[]> {
   const { sql, parameters } = buildFromClause(filter);
-  const rows = await reader.queryRows<{ id: string }>(`SELECT id ${sql} ${LIST_ORDER}`, parameters);
-  return rows.map((row) => row.id);
+  return queryIds(reader, `SELECT id ${sql} ${LIST_ORDER}`, parameters);
 }
 
 /** Returns the ids of the live contacts in `scope`, in list order. */
-export async function listScopeContactIds(reader: SqlReader, scope: ContactScope): Promise<string[]> {
+export function listScopeContactIds(reader: SqlReader, scope: ContactScope): Promise<string[]> {
   if (scope.kind !== 'selection') return listContactIds(reader, scope);
-  const rows = await reader.queryRows<{ id: string }>(
+  return queryIds(
+    reader,
     // The unary plus makes SQLite look up each id instead of scanning the book.
     `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND +book_id = ? AND deleted_at IS NULL ${LIST_ORDER}`,
     [JSON.stringify(scope.contactIds), scope.bookId],
   );
-  return rows.map((row) => row.id);
 }
 
 /** Returns list rows in the order of `contactIds`. Unknown ids are skipped. */
