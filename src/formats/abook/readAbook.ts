@@ -1,19 +1,13 @@
-import type { BookContent, PortableContact } from '../../domain/book';
+import type { BookContent } from '../../domain/book';
 import { AppError } from '../../domain/errors';
 import { forEachWithYield, type JobOptions } from '../../domain/jobs';
 import { assertContactCount } from '../../domain/limits';
-import { isJsonObject, readAbookContact, readList, readText } from './readAbookContact';
+import { addGroup } from '../contactValues';
+import type { ImportResult, ImportWarning, ReportWarning } from '../importResult';
+import { isJsonObject, readList, readText } from './jsonValues';
+import { readAbookContact } from './readAbookContact';
 
-export interface AbookWarning {
-  code: 'unreadableContact' | 'unreadablePhoto';
-  /** One-based position in the document's `contacts`. */
-  position: number;
-}
-
-export interface AbookDocument {
-  content: BookContent;
-  warnings: AbookWarning[];
-}
+type ContactReader = typeof readAbookContact;
 
 function parseJson(text: string): unknown {
   try {
@@ -24,27 +18,48 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Rejects with `invalidBackup` unless `text` is an abook document of version 1. */
-export async function readAbook(text: string, options?: JobOptions): Promise<AbookDocument> {
+async function readDocument(text: string, readContact: ContactReader, options?: JobOptions): Promise<ImportResult> {
   const root = parseJson(text);
   if (!isJsonObject(root) || root.format !== 'abook' || root.version !== 1 || !Array.isArray(root.contacts)) {
     throw new AppError('invalidBackup', 'Expected format "abook", version 1 and a contacts array');
   }
   assertContactCount(root.contacts.length);
 
-  const contacts: PortableContact[] = [];
-  const warnings: AbookWarning[] = [];
-  const readEntry = (entry: unknown, index: number): void => {
-    if (!isJsonObject(entry)) {
-      warnings.push({ code: 'unreadableContact', position: index + 1 });
-      return;
-    }
-    const contact = readAbookContact(entry);
-    if (entry.photo && !contact.photoBytes) warnings.push({ code: 'unreadablePhoto', position: index + 1 });
-    contacts.push(contact);
-  };
-  await forEachWithYield(root.contacts, readEntry, options);
-
   const book = isJsonObject(root.book) ? root.book : {};
-  return { content: { name: readText(book.name), groups: readList(book.groups).map(readText), contacts }, warnings };
+  const content: BookContent = { name: typeof book.name === 'string' ? book.name : '', groups: [], contacts: [] };
+  const warnings: ImportWarning[] = [];
+
+  function createReporter(unit: ImportWarning['unit'], index: number): ReportWarning {
+    return (code, value) => warnings.push({ code, unit, position: index + 1, value });
+  }
+
+  readList(book.groups).forEach((name, index) => {
+    const reportWarning = createReporter('group', index);
+    addGroup(content.groups, readText(name, reportWarning), reportWarning);
+  });
+  await forEachWithYield(
+    root.contacts,
+    (entry: unknown, index) => {
+      const reportWarning = createReporter('contact', index);
+      if (isJsonObject(entry)) content.contacts.push(readContact(entry, reportWarning));
+      else reportWarning('unreadableContact');
+    },
+    options,
+  );
+  return { content, warnings };
+}
+
+/** Rejects with `invalidBackup` unless `text` is an abook document of version 1. */
+export function readAbook(text: string, options?: JobOptions): Promise<ImportResult> {
+  return readDocument(text, readAbookContact, options);
+}
+
+const readExternalContact: ContactReader = ({ id, isReminderEnabled, photoHash, ...entry }, reportWarning) => {
+  if (photoHash && !entry.photo) reportWarning('unreadablePhoto');
+  return readAbookContact(entry, reportWarning);
+};
+
+/** `readAbook` for a file from outside the app. It omits the keys that have a meaning only on the phone that wrote them. */
+export function readExternalAbook(text: string, options?: JobOptions): Promise<ImportResult> {
+  return readDocument(text, readExternalContact, options);
 }

@@ -30,6 +30,11 @@ export function splitValue(value: string, separator: ';' | ','): string[] {
   return parts.map(unescapeText);
 }
 
+/** Takes and returns text with one character per byte. */
+export function decodeQuotedPrintable(byteText: string): string {
+  return byteText.replace(/=([0-9a-f]{2})/gi, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
+}
+
 function countUtf8Bytes(character: string): number {
   if (character.length === 2) return 4;
   if (character < '\u0080') return 1;

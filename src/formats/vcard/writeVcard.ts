@@ -2,11 +2,9 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import type { PortableContact } from '../../domain/book';
 import { ADDRESS_PART_NAMES, type LabeledValue } from '../../domain/contact';
 import { getDisplayName, getFullName } from '../../domain/names';
+import { OMITTED_YEAR } from '../dateText';
 import { findTypeForLabel, serializeAppleLabel } from './vcardLabels';
 import { escapeText, foldLine } from './vcardText';
-
-/** vCard 3.0 has no date without a year. This leap year, named in X-APPLE-OMIT-YEAR, is the common substitute. */
-export const OMITTED_YEAR = '1604';
 
 const PROPERTIES_WITH_TYPE = new Set(['TEL', 'EMAIL', 'URL', 'ADR']);
 const PNG_FIRST_BYTE = 0x89;

@@ -1,4 +1,5 @@
 export type ImportFlowRoutes = {
   /** `path` is the app's temporary copy of the file. */
   FileImport: { path: string; fileName: string };
+  ImportWarnings: undefined;
 };

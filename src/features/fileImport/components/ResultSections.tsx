@@ -1,0 +1,86 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BookContent } from '../../../domain/book';
+import { normalizeGroupNames } from '../../../domain/group';
+import { summarizeContact } from '../../../domain/names';
+import { normalizeContact } from '../../../domain/normalizeContact';
+import type { ImportResult, ImportWarning } from '../../../formats/importResult';
+import { formatDisplayName, formatNumber, formatPhone } from '../../../i18n/formatValues';
+import { Avatar } from '../../../ui/Avatar';
+import { Card } from '../../../ui/Card';
+import { Row } from '../../../ui/Row';
+import { Section } from '../../../ui/Section';
+import { StatisticsCard } from '../../../ui/StatisticsCard';
+import { TextButton } from '../../../ui/TextButton';
+import { useShowWarnings } from '../hooks/warningList';
+import { WarningRow } from './WarningRow';
+
+const PREVIEW_ROW_COUNT = 3;
+
+function countGroups({ groups, contacts }: BookContent): number {
+  const names = new Set(groups.concat(contacts.flatMap((contact) => contact.groups)));
+  return normalizeGroupNames([...names]).length;
+}
+
+export function ResultStatistics({ result: { content, warnings } }: { result: ImportResult }): ReactNode {
+  const { t } = useTranslation();
+  const groupCount = useMemo(() => countGroups(content), [content]);
+  return (
+    <StatisticsCard
+      statistics={[
+        { value: formatNumber(content.contacts.length), label: t('fileImport.review.contacts') },
+        { value: formatNumber(groupCount), label: t('fileImport.review.groups') },
+        {
+          value: formatNumber(warnings.length),
+          label: t('fileImport.review.warnings'),
+          color: warnings.length > 0 ? 'warning' : undefined,
+        },
+      ]}
+    />
+  );
+}
+
+export function WarningsSection({ warnings }: { warnings: ImportWarning[] }): ReactNode {
+  const { t } = useTranslation();
+  const showWarnings = useShowWarnings();
+  if (warnings.length === 0) return null;
+  return (
+    <Section
+      title={t('fileImport.warningCount', { count: warnings.length })}
+      trailing={
+        warnings.length > PREVIEW_ROW_COUNT && (
+          <TextButton label={t('common.viewAll')} onPress={() => showWarnings(warnings)} />
+        )
+      }
+    >
+      <Card>
+        {warnings.slice(0, PREVIEW_ROW_COUNT).map((warning, index) => (
+          <WarningRow key={index} warning={warning} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function FirstContactsSection({ contacts }: Pick<BookContent, 'contacts'>): ReactNode {
+  const { t } = useTranslation();
+  if (contacts.length === 0) return null;
+  const summaries = contacts
+    .slice(0, PREVIEW_ROW_COUNT)
+    .map((contact, index) => summarizeContact({ ...normalizeContact(contact), id: String(index) }));
+  return (
+    <Section title={t('fileImport.review.firstContacts')}>
+      <Card>
+        {summaries.map(({ id, displayName, subtitle, isCompany }) => (
+          <Row
+            key={id}
+            leading={<Avatar name={displayName} isCompany={isCompany} />}
+            title={formatDisplayName(displayName)}
+            subtitle={formatPhone(subtitle)}
+            maxLineCount={1}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useAppNavigation } from '../../../navigation/navigation';
+import type { ImportStep } from '../services/importSteps';
+
+interface HistoryEntry {
+  step: ImportStep;
+  previousEntry?: HistoryEntry;
+}
+
+interface StepHistory {
+  step: ImportStep;
+  /** Stores the user's choices in the current step, so that they are still there after going back to it. */
+  replaceStep: (step: ImportStep) => void;
+  pushStep: (step: ImportStep) => void;
+}
+
+/** Makes the back arrow, Android Back and the iOS swipe return to the previous step before they leave the screen. */
+export function useStepHistory(firstStep: ImportStep): StepHistory {
+  const navigation = useAppNavigation();
+  const [entry, setEntry] = useState<HistoryEntry>({ step: firstStep });
+  const { previousEntry } = entry;
+
+  usePreventRemove(previousEntry !== undefined, ({ data: { action } }) => {
+    if (previousEntry && (action.type === 'GO_BACK' || action.type === 'POP')) setEntry(previousEntry);
+    else navigation.dispatch(action);
+  });
+
+  return {
+    step: entry.step,
+    replaceStep: (step) => setEntry({ step, previousEntry }),
+    pushStep: (step) => setEntry({ step, previousEntry: entry }),
+  };
+}

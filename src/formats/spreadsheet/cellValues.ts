@@ -1,0 +1,76 @@
+import { parseBirthday } from '../../domain/birthday';
+import { isValidEmail } from '../../domain/email';
+import { extractDigits, normalizePhone } from '../../domain/phone';
+import { parseDateText } from '../dateText';
+import { GOOGLE_LIST_SEPARATOR, removeTextPrefix } from './csvConventions';
+
+const MAX_PHONE_DIGIT_COUNT = 15;
+const FULL_PHONE_PATTERN = /^\+?\d{7,15}(?:,\d{1,6})?$/;
+const PHONE_SEPARATOR_PATTERNS = [/[\n;；、|]| or |或/, /[\n;；、|,，]/, /[\n;；、|,，/／]/];
+const SCIENTIFIC_NUMBER_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d{1,3})$/i;
+const FORMULA_RESULT_PATTERN = /^(?:-\d+|#{3,}|#(?:NAME\?|VALUE!|REF!|NUM!|DIV\/0!|ERROR!|N\/A))$/;
+
+/** Removes what marks a cell as text for a spreadsheet: a leading apostrophe, or the formula `="0123"`. */
+export function unwrapCell(cell: string): string {
+  return cell.startsWith('="') && cell.endsWith('"') ? cell.slice(2, -1) : removeTextPrefix(cell);
+}
+
+/** Returns whether `text` is a number such as `1.38E+10`, whose last digits are gone. */
+export function isRoundedNumber(text: string): boolean {
+  const match = SCIENTIFIC_NUMBER_PATTERN.exec(text);
+  return match !== null && /[.,+]/.test(text) && (match[2] ?? '').length < Number(match[3]);
+}
+
+/** Returns whether a spreadsheet has rounded the phone in `text`, evaluated it as a formula, or made it a date. */
+export function isDamagedPhone(text: string): boolean {
+  return isRoundedNumber(text) || FORMULA_RESULT_PATTERN.test(text) || parseBirthday(text) !== null;
+}
+
+/** Undoes the number formats that keep every digit: `13800138000.0`, `13,800,138,000` and `1.3800138001E+10`. */
+export function removeNumberFormat(text: string): string {
+  const [, firstDigit, fraction = '', exponent] = SCIENTIFIC_NUMBER_PATTERN.exec(text) ?? [];
+  if (fraction.length === Number(exponent)) return `${firstDigit}${fraction}`;
+  const wholeNumber = /^(\d{5,}|\d{1,3}(?:,\d{3}){2,})(?:\.00?)?$/.exec(text)?.[1];
+  return wholeNumber ? extractDigits(wholeNumber) : text;
+}
+
+function isFullPhone(text: string): boolean {
+  return FULL_PHONE_PATTERN.test(normalizePhone(text));
+}
+
+export function splitList(text: string, separator: string | RegExp = GOOGLE_LIST_SEPARATOR): string[] {
+  return text
+    .split(separator)
+    .map((part) => part.trim())
+    .filter(Boolean);
+}
+
+/** Splits only where every part is a whole number, because `030/1234567` and `5550143,204` are one number each. */
+export function splitPhones(text: string): string[] {
+  const digitCount = extractDigits(text).length;
+  if (digitCount < 14) return [text];
+  const spacePatterns = digitCount > MAX_PHONE_DIGIT_COUNT ? [/\s(?=\+)/, /\s(?=\()/, /\s/] : [];
+  for (const pattern of [...PHONE_SEPARATOR_PATTERNS, ...spacePatterns]) {
+    const parts = splitList(text, pattern);
+    if (parts.length > 1 && parts.every(isFullPhone)) return parts;
+  }
+  return splitList(text, '\n');
+}
+
+export function splitEmails(text: string): string[] {
+  const parts = splitList(text.replace(/mailto:/gi, ''), /[\s;；、|,，]/).filter((part) => part !== '/');
+  return parts.length > 0 && parts.every(isValidEmail) ? parts : [text];
+}
+
+export function looksLikePhone(cell: string): boolean {
+  const { dayFirst, monthFirst } = parseDateText(cell);
+  return !dayFirst && !monthFirst && splitPhones(unwrapCell(cell)).every(isFullPhone);
+}
+
+export function looksLikeEmail(cell: string): boolean {
+  return splitEmails(cell).every(isValidEmail);
+}
+
+export function looksLikePhoneOrEmail(cell: string): boolean {
+  return cell !== '' && (looksLikeEmail(cell) || looksLikePhone(cell));
+}

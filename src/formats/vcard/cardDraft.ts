@@ -1,0 +1,47 @@
+import type { PortableContact } from '../../domain/book';
+import { createContactData, type LabeledValue } from '../../domain/contact';
+import { addFullName } from '../fullName';
+import type { ReportWarning } from '../importResult';
+import type { PropertyHeader } from './vcardHeader';
+
+/** A card between BEGIN and END. It holds the properties whose meaning depends on others, which can come in any order. */
+export interface CardDraft {
+  contact: PortableContact;
+  reportWarning: ReportWarning;
+  fullName: string;
+  /** The KIND in lower case, such as `org` or `group`. */
+  kind: string;
+  uid: string;
+  memberUids: string[];
+  /** LABEL properties: addresses as printed on an envelope. */
+  printedAddresses: LabeledValue[];
+  /** Properties such as `item1.TEL`, which are read once the X-ABLabel of their group is known. */
+  groupedProperties: { header: PropertyHeader; value: string }[];
+}
+
+/** `value` still has its backslash escapes. */
+export type PropertyReader = (card: CardDraft, value: string, header: PropertyHeader) => void;
+
+export function createCardDraft(reportWarning: ReportWarning): CardDraft {
+  return {
+    contact: createContactData(),
+    reportWarning,
+    fullName: '',
+    kind: '',
+    uid: '',
+    memberUids: [],
+    printedAddresses: [],
+    groupedProperties: [],
+  };
+}
+
+export function completeContact({ contact, fullName, kind, printedAddresses }: CardDraft): PortableContact {
+  if (contact.addresses.length === 0) {
+    for (const { label, value } of printedAddresses) {
+      contact.addresses.push({ label, street: value, city: '', region: '', postalCode: '', country: '' });
+    }
+  }
+  if (kind === 'org' && contact.company === '') contact.company = fullName;
+  addFullName(contact, fullName);
+  return contact;
+}

@@ -1,0 +1,122 @@
+import type { ListFieldName, TextFieldName } from '../../domain/contact';
+import { findStandardLabel } from '../../domain/labels';
+import { addDate, addText } from '../contactValues';
+import type { CardDraft, PropertyReader } from './cardDraft';
+import {
+  readAddress,
+  readAndroidRow,
+  readCategories,
+  readMessenger,
+  readName,
+  readOrganization,
+  readPhone,
+  readPhoto,
+} from './structuredReaders';
+import { parseAppleLabel } from './vcardLabels';
+import { unescapeText } from './vcardText';
+
+/** Properties that describe the file or the app that wrote it, and not the person. */
+const BOOKKEEPING_NAME_PATTERN =
+  /^(?:CLASS|CLIENTPIDMAP|CREATED|MAILER|NAME|PROFILE|SORT-STRING|SOURCE|VND-.*|X-(?:AB.*|ACTIVITY-ALERT|ADDRESSING-GRAMMAR|APPLE-.*|COUCHDB-.*|ETAG|EVOLUTION-.*|FC-.*|GENERATOR|ID|IMAGE.*|IRMC-.*|MOZILLA-HTML|MS-CARDPICTURE|MS-OL-.*|SHARED-PHOTO-.*|WALLPAPER.*))$/;
+const RELATION_NAME_PATTERN = /^X-(?:MS-|EVOLUTION-)?(?:SPOUSE|MANAGER|ASSISTANT|CHILD)$/;
+const ANNIVERSARY_NAME_PATTERN = /^(?:X-(?:MS-|EVOLUTION-)?)?ANNIVERSARY$/;
+const MESSENGER_NAME_PATTERN = /^X-(?:AIM|GTALK|ICQ|JABBER|MSN|QQ|SIGNAL|SKYPE|TELEGRAM|WECHAT|WHATSAPP|YAHOO)$/;
+
+/** Returns `spouse` for X-MS-SPOUSE, and `Blood type` for X-BLOOD-TYPE. */
+function getLabelForName(name: string): string {
+  const words = name.replace(/^X-(?:MS-|EVOLUTION-)?/, '').replace(/[-_]/g, ' ');
+  return findStandardLabel(words) ?? words.charAt(0) + words.slice(1).toLowerCase();
+}
+
+function createTextReader(fieldName: TextFieldName, label: string): PropertyReader {
+  return ({ contact }, value) => addText(contact, fieldName, { label, value: unescapeText(value) });
+}
+
+function createEntryReader(fieldName: ListFieldName): PropertyReader {
+  return ({ contact }, value, { label }) => contact[fieldName].push({ label, value: unescapeText(value) });
+}
+
+function parseUid(value: string): string {
+  return value.replace(/^urn:uuid:/i, '');
+}
+
+const ignoreProperty: PropertyReader = () => undefined;
+
+const readKind: PropertyReader = (card, value) => {
+  card.kind = value.toLowerCase();
+};
+
+/** Keeps a property that has no field of its own as a custom field. */
+const readOtherProperty: PropertyReader = ({ contact, reportWarning }, value, { name, isBase64 }) => {
+  const entry = { label: getLabelForName(name), value: unescapeText(value) };
+  if (RELATION_NAME_PATTERN.test(name)) contact.relations.push(entry);
+  else if (MESSENGER_NAME_PATTERN.test(name)) contact.messengers.push(entry);
+  else if (ANNIVERSARY_NAME_PATTERN.test(name)) addDate(contact, 'dates', entry, reportWarning);
+  else if (BOOKKEEPING_NAME_PATTERN.test(name)) return;
+  else if (isBase64 || value.startsWith('data:')) reportWarning('unreadableValue', entry.label);
+  else contact.customFields.push(entry);
+};
+
+const READER_BY_NAME: Record<string, PropertyReader> = {
+  VERSION: ignoreProperty,
+  PRODID: ignoreProperty,
+  REV: ignoreProperty,
+  N: readName,
+  FN(card, value) {
+    card.fullName ||= unescapeText(value);
+  },
+  NICKNAME: createTextReader('nickname', 'Nickname'),
+  'X-PHONETIC-FIRST-NAME': createTextReader('phoneticFirstName', 'Phonetic name'),
+  'X-PHONETIC-MIDDLE-NAME': createTextReader('phoneticMiddleName', 'Phonetic name'),
+  'X-PHONETIC-LAST-NAME': createTextReader('phoneticLastName', 'Phonetic name'),
+  ORG: readOrganization,
+  TITLE: createTextReader('jobTitle', 'Job title'),
+  NOTE: createTextReader('notes', 'Notes'),
+  TEL: readPhone,
+  'X-MS-TEL': readPhone,
+  EMAIL: createEntryReader('emails'),
+  URL: createEntryReader('urls'),
+  'X-SOCIALPROFILE': createEntryReader('urls'),
+  ADR: readAddress,
+  LABEL: (card, value, { label }) => card.printedAddresses.push({ label, value: unescapeText(value) }),
+  BDAY: ({ contact, reportWarning }, value) =>
+    addDate(contact, 'birthday', { label: 'Birthday', value: unescapeText(value) }, reportWarning),
+  'X-ABDATE': ({ contact, reportWarning }, value, { label }) =>
+    addDate(contact, 'dates', { label, value: unescapeText(value) }, reportWarning),
+  RELATED: createEntryReader('relations'),
+  'X-ABRELATEDNAMES': createEntryReader('relations'),
+  IMPP: readMessenger,
+  'X-MS-IMADDRESS': createEntryReader('messengers'),
+  CATEGORIES: readCategories,
+  PHOTO: readPhoto,
+  'X-ANDROID-CUSTOM': readAndroidRow,
+  'X-CARDSHELF-FIELD': createEntryReader('customFields'),
+  'X-CARDSHELF-FAVORITE'({ contact }, value) {
+    contact.isFavorite = value === '1';
+  },
+  UID(card, value) {
+    card.uid = parseUid(value);
+  },
+  KIND: readKind,
+  'X-ADDRESSBOOKSERVER-KIND': readKind,
+  MEMBER: (card, value) => card.memberUids.push(parseUid(value)),
+  'X-ADDRESSBOOKSERVER-MEMBER': (card, value) => card.memberUids.push(parseUid(value)),
+};
+
+export const readProperty: PropertyReader = (card, value, header) => {
+  const readValue = READER_BY_NAME[header.name] ?? readOtherProperty;
+  readValue(card, value, header);
+};
+
+/** Reads `card.groupedProperties`, each with the X-ABLabel of its group as its label. */
+export function readGroupedProperties(card: CardDraft): void {
+  if (card.groupedProperties.length === 0) return;
+  const labelByGroup = new Map<string, string>();
+  for (const { header, value } of card.groupedProperties) {
+    if (header.name === 'X-ABLABEL') labelByGroup.set(header.group, parseAppleLabel(unescapeText(value)));
+  }
+  for (const { header, value } of card.groupedProperties) {
+    if (header.name === 'X-ABLABEL') continue;
+    readProperty(card, value, { ...header, label: labelByGroup.get(header.group) ?? header.label });
+  }
+}
