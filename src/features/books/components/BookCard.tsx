@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PendingChangesRow } from '../../../components/deviceSync/PendingChangesRow';
 import type { AddressBook } from '../../../domain/book';
 import { joinNonEmpty } from '../../../domain/text';
 import { formatRelativeDay } from '../../../i18n/formatDates';
@@ -47,6 +48,7 @@ export function BookCard({ book }: { book: AddressBook }): ReactNode {
         </Touchable>
         <IconButton icon="more-vert" label={t('books.actionsFor', { name: book.name })} onPress={showMenu.run} />
       </View>
+      <PendingChangesRow book={book} dividerEdge="top" />
     </Card>
   );
 }

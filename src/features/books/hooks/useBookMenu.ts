@@ -4,8 +4,10 @@ import { validateBookName } from '../../../components/pickers/namePrompts';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
 import { normalizeBookName, type AddressBook, type ContactScope } from '../../../domain/book';
 import { useAppNavigation } from '../../../navigation/navigation';
+import { restoreSnapshot } from '../../../services/restoreSnapshot';
+import { useContactAccess } from '../../../store/deviceContacts';
 import { useServices } from '../../../store/services';
-import { useSheets } from '../../../ui/sheets/useSheets';
+import { useSheets, type SheetAction } from '../../../ui/sheets/useSheets';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { deleteBook, duplicateBook, renameBook } from '../services/bookActions';
 
@@ -18,6 +20,7 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
   const { showToast } = useToasts();
   const confirmDeletion = useDeleteConfirmation();
   const exportContacts = useExportContacts();
+  const hasFullAccess = useContactAccess().data === 'full';
   const namePrompt = { label: t('books.bookName'), validate: validateBookName };
   const scope: ContactScope = { kind: 'book', bookId: book.id };
 
@@ -54,11 +57,24 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
       contactCount: book.contactCount,
     });
     if (!isConfirmed) return;
-    await runWithProgress(t('books.deleting'), (options) => deleteBook(services, book.id, options));
-    showToast(t('books.deleted', { name: book.name }));
+    const snapshot = await runWithProgress(t('books.deleting'), (options) => deleteBook(services, book.id, options));
+    showToast(t('books.deleted', { name: book.name }), {
+      undo: () =>
+        runWithProgress(t('books.restoring', { name: book.name }), (options) =>
+          restoreSnapshot(services, snapshot, options),
+        ),
+    });
   }
 
   return function showBookMenu() {
+    const setAsLocalAction: SheetAction = {
+      label: t('books.setAsLocal'),
+      icon: 'smartphone',
+      tone: 'success',
+      isDisabled: !hasFullAccess,
+      description: t(hasFullAccess ? 'books.setAsLocalHint' : 'books.setAsLocalDisabled'),
+      run: () => navigation.navigate('DeviceWrite', { bookId: book.id }),
+    };
     const contactActions = [
       {
         label: t('common.tabs.Transfer'),
@@ -74,6 +90,7 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
         { label: t('common.rename'), icon: 'edit', run: handleRename },
         { label: t('common.duplicate'), icon: 'content-copy', run: handleDuplicate },
         ...(book.contactCount > 0 ? contactActions : []),
+        ...(book.isLocal ? [] : [setAsLocalAction]),
         {
           label: t('common.delete'),
           icon: 'delete',

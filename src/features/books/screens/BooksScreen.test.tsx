@@ -64,3 +64,44 @@ test('disables deleting the local book and says why', async () => {
 
   expect(await screen.findByRole('button', { name: 'Delete, The local book can’t be deleted.' })).toBeDisabled();
 });
+
+test('Undo brings back a deleted book with its contacts', async () => {
+  await openBookMenu({ contacts: buildContacts(3) });
+  await pressControl('Delete');
+  await screen.findByText('Delete “Work”?');
+  await pressControl('Delete');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByRole('button', { name: /^Work, 3 contacts/ })).toBeOnTheScreen();
+});
+
+describe.each([
+  ['denied', /^Cardshelf can’t see this phone’s contacts/],
+  ['limited', /^Only some of this phone’s contacts are shared/],
+] as const)('with %s access to contacts', (access, expectedMessage) => {
+  async function launchApp() {
+    const device = await createPresetDevice();
+    device.deviceContacts.access = access;
+    await seedBook(device, { name: 'Work' });
+    await renderApp(device);
+    await screen.findByText(expectedMessage);
+    return device;
+  }
+
+  test('a banner leads to the system settings', async () => {
+    const device = await launchApp();
+
+    await pressControl('Open Settings');
+
+    expect(device.dialogs.shownDialogs).toMatchObject([{ title: 'System settings' }]);
+  });
+
+  test('Set as local is disabled and says why', async () => {
+    await launchApp();
+
+    await pressControl('Actions for Work');
+
+    expect(await screen.findByRole('button', { name: /^Set as local, Needs access/ })).toBeDisabled();
+  });
+});

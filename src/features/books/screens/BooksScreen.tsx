@@ -6,10 +6,9 @@ import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
 import type { AddressBook } from '../../../domain/book';
 import { showTab, useAppNavigation } from '../../../navigation/navigation';
 import { useBooks } from '../../../store/books';
-import { ShelfMark } from '../../../ui/BookCover';
+import { useContactAccess } from '../../../store/deviceContacts';
 import { Button } from '../../../ui/Button';
 import { Columns } from '../../../ui/Columns';
-import { EmptyState } from '../../../ui/EmptyState';
 import { TabHeader } from '../../../ui/headers/TabHeader';
 import { IconButton } from '../../../ui/IconButton';
 import { QueryView } from '../../../ui/QueryView';
@@ -17,6 +16,9 @@ import { Screen, ScrollBody } from '../../../ui/Screen';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { useAction } from '../../../ui/useAction';
 import { BookCard } from '../components/BookCard';
+import { ContactAccessBanner } from '../components/ContactAccessBanner';
+import { NoBooksState } from '../components/NoBooksState';
+import { Welcome } from '../components/Welcome';
 
 function BooksHeader({ books }: { books: AddressBook[] | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -61,33 +63,30 @@ export function BooksScreen(): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToasts();
   const booksQuery = useBooks();
+  const access = useContactAccess().data;
   const promptNewBook = useNewBookPrompt();
   const importFile = useAction(useImportFile());
   const addBook = useAction(async () => {
     const book = await promptNewBook();
     if (book) showToast(t('books.created', { name: book.name }));
   });
-  const importButton = (
-    <Button variant="tonal" icon="file-open" label={t('books.importFile')} onPress={importFile.run} />
-  );
 
+  if (booksQuery.data?.length === 0 && access === 'undetermined') return <Welcome />;
   return (
     <Screen header={<BooksHeader books={booksQuery.data} />}>
       <QueryView query={booksQuery}>
         {(books) =>
           books.length === 0 ? (
-            <EmptyState picture={<ShelfMark />} title={t('books.empty.title')} message={t('books.empty.message')}>
-              <Button label={t('books.empty.create')} onPress={addBook.run} />
-              {importButton}
-            </EmptyState>
+            <NoBooksState onAddBook={addBook.run} onImportFile={importFile.run} />
           ) : (
             <ScrollBody>
+              <ContactAccessBanner />
               {books.map((book) => (
                 <BookCard key={book.id} book={book} />
               ))}
               <Columns>
                 <Button icon="add" label={t('books.newBook')} onPress={addBook.run} />
-                {importButton}
+                <Button variant="tonal" icon="file-open" label={t('books.importFile')} onPress={importFile.run} />
               </Columns>
               <UpcomingBirthdays />
             </ScrollBody>
