@@ -1,5 +1,5 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../../../src/ui/theme/colors';
-import { drawColorMark, drawSilhouetteMark, MARK_DIAMETER } from './drawMark';
+import { drawColorMark, drawSilhouetteMark } from './drawMark';
 
 interface IconImage {
   fileName: string;
