@@ -1,3 +1,47 @@
-import type { PreviewDevice } from './previewDevice';
+import type { RadioConditions } from '../fakes/radios/conditions';
+import type { Medium } from '../fakes/radios/frames';
+import { hasParameterValue, type PreviewDevice } from './previewDevice';
 
-export async function configureRadios(device: PreviewDevice): Promise<void> {}
+const PHONE_BYTES_PER_SECOND = 10_000;
+const SLOW_BYTES_PER_SECOND = 2000;
+const LOSSY_RATE = 0.2;
+
+/** Unlike timers, the messages of a BroadcastChannel are not throttled in a background tab. */
+function createBroadcastMedium(): Medium {
+  const channel = new BroadcastChannel('cardshelf-radio');
+  return {
+    emit: (transmission) => channel.postMessage(transmission),
+    subscribe(listener) {
+      const handleMessage = (event: MessageEvent): void => listener(event.data);
+      channel.addEventListener('message', handleMessage);
+      return () => channel.removeEventListener('message', handleMessage);
+    },
+  };
+}
+
+/**
+ * Puts all tabs in range of each other and on one simulated Wi-Fi network. It applies `?off=bluetooth,wifi,location`,
+ * `?deny=bluetooth` and `?radio=slow,lossy,isolated,unreachable,noAdvertising,unsupported`.
+ */
+export async function configureRadios({ adapters: { radio }, parameters, deviceNumber }: PreviewDevice): Promise<void> {
+  const isOff = (value: string): boolean => hasParameterValue(parameters, 'off', value);
+  const hasFault = (value: string): boolean => hasParameterValue(parameters, 'radio', value);
+  const conditions: Partial<RadioConditions> = {
+    isSupported: !hasFault('unsupported'),
+    isPermissionDenied: hasParameterValue(parameters, 'deny', 'bluetooth'),
+    isLocationOff: isOff('location'),
+    canAdvertise: !hasFault('noAdvertising'),
+    rssi: -20 - 15 * deviceNumber,
+    bytesPerSecond: hasFault('slow') ? SLOW_BYTES_PER_SECOND : PHONE_BYTES_PER_SECOND,
+    lossRate: hasFault('lossy') ? LOSSY_RATE : 0,
+    failingConnectCount: hasFault('unreachable') ? Infinity : 0,
+    wifiAddress: isOff('wifi') ? null : `192.168.1.${10 + deviceNumber}`,
+    canOpenTcp: !hasFault('isolated'),
+    canAcceptTcp: !hasFault('isolated'),
+  };
+  Object.assign(radio.conditions, conditions);
+  radio.setPoweredOn(!isOff('bluetooth'));
+  radio.joinMedium(createBroadcastMedium());
+  // A central learns at once that the peripheral's app has ended.
+  window.addEventListener('pagehide', () => radio.sendFrame({ type: 'serviceEnd', peripheralId: radio.id }));
+}

@@ -1,3 +1,5 @@
+import type { ContactScope } from './book';
+
 export type TransferState = 'pending' | 'offered' | 'transferring' | 'completed' | 'rejected' | 'failed';
 
 /** The record of one transfer. A received package has a record only after it is completely stored. */
@@ -16,4 +18,11 @@ export interface TransferPackage {
   /** True until the user opens a received package. */
   isUnread: boolean;
   createdAt: number;
+}
+
+/** What the sender chose to put in a package. */
+export interface PackageRequest {
+  scope: ContactScope;
+  includePhotos: boolean;
+  includeNotes: boolean;
 }

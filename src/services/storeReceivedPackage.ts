@@ -1,8 +1,9 @@
 import { findPackage, insertPackage } from '../database/transferPackages';
 import { normalizeBookName, type BookContent } from '../domain/book';
 import { listPhotoHashes } from '../domain/contact';
+import { throwIfCancelled, type JobOptions } from '../domain/jobs';
 import type { TransferPackage } from '../domain/transferPackage';
-import { writeBookDocument } from './bookDocuments';
+import { discardBookDocument, writeBookDocument } from './bookDocuments';
 import type { ServiceContext } from './context';
 import { storeIncomingPhotos } from './photos';
 import { toOutgoingContact } from './scopeContent';
@@ -14,12 +15,13 @@ export async function storeReceivedPackage(
   context: ServiceContext,
   details: PackageDetails,
   content: BookContent,
+  options: JobOptions = {},
 ): Promise<TransferPackage> {
   const storedPackage = await findPackage(context.database, details.id);
   if (storedPackage?.direction === 'received') return storedPackage;
 
-  const contacts = await storeIncomingPhotos(context, content.contacts.map(toOutgoingContact));
-  const { path } = await writeBookDocument(context, { ...content, contacts });
+  const contacts = await storeIncomingPhotos(context, content.contacts.map(toOutgoingContact), options);
+  const { path } = await writeBookDocument(context, { ...content, contacts }, options);
   const receivedPackage: TransferPackage = {
     ...details,
     direction: 'received',
@@ -30,8 +32,14 @@ export async function storeReceivedPackage(
     isUnread: true,
     createdAt: context.system.getCurrentTime(),
   };
-  await context.database.runTransaction((transaction) =>
-    insertPackage(transaction, receivedPackage, listPhotoHashes(contacts)),
-  );
+  try {
+    throwIfCancelled(options.signal);
+    await context.database.runTransaction((transaction) =>
+      insertPackage(transaction, receivedPackage, listPhotoHashes(contacts)),
+    );
+  } catch (error) {
+    await discardBookDocument(context, path);
+    throw error;
+  }
   return receivedPackage;
 }

@@ -1,4 +1,6 @@
 import type { ContactScope } from '../../domain/book';
+import type { PackageRequest } from '../../domain/transferPackage';
+import type { Peer } from '../../protocol/bluetooth/discovery';
 
 export type TransferTabRoutes = {
   Transfer: undefined;
@@ -7,4 +9,5 @@ export type TransferTabRoutes = {
 export type TransferFlowRoutes = {
   /** The Send panel for contacts that were chosen on another screen. */
   SendContacts: { scope: ContactScope };
+  Sending: { request: PackageRequest; peer: Peer };
 };

@@ -1,0 +1,15 @@
+/** Returns a generator of numbers in [0, 1) that is the same for the same `seed` (Mulberry32). */
+export function createSeededRandom(seed: number): () => number {
+  let state = seed;
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let value = Math.imul(state ^ (state >>> 15), state | 1);
+    value ^= value + Math.imul(value ^ (value >>> 7), value | 61);
+    return ((value ^ (value >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
+
+export function createSeededBytes(byteCount: number, seed: number): Uint8Array {
+  const getRandom = createSeededRandom(seed);
+  return new Uint8Array(byteCount).map(() => getRandom() * 256);
+}

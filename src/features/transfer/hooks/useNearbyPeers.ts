@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { Peer } from '../../../protocol/bluetooth/discovery';
+import { useServices } from '../../../store/services';
+import { getDeviceLink } from '../services/deviceLink';
+import { useBluetoothTask, type BluetoothTask } from './useBluetoothTask';
+
+const HAS_SCANNED_FLAG = 'hasScannedForPeers';
+const NO_PEERS_DELAY_MS = 10_000;
+
+interface NearbyPeers extends BluetoothTask {
+  peers: Peer[];
+  /** True until the user first asks for a scan, so that opening the screen raises no permission prompt. */
+  needsConsent: boolean;
+  /** True once the scan has run for long enough to find any receiver in range. */
+  hasScannedLongEnough: boolean;
+  giveConsent: () => void;
+}
+
+export function useNearbyPeers(): NearbyPeers {
+  const services = useServices();
+  const { flags, bleCentral } = services;
+  const [hasConsent, setHasConsent] = useState<boolean | null>(null);
+  const [peers, setPeers] = useState<Peer[]>([]);
+  const [hasScannedLongEnough, setHasScannedLongEnough] = useState(false);
+
+  useEffect(() => {
+    flags.getFlag(HAS_SCANNED_FLAG).then(
+      (value) => setHasConsent(value !== null),
+      () => setHasConsent(false),
+    );
+  }, [flags]);
+
+  const startDiscovery = useCallback(
+    (onError: (error: unknown) => void) => {
+      const stopDiscovery = getDeviceLink(services).discover({ onPeers: setPeers, onError });
+      const timer = setTimeout(() => setHasScannedLongEnough(true), NO_PEERS_DELAY_MS);
+      return () => {
+        stopDiscovery();
+        clearTimeout(timer);
+        setPeers([]);
+        setHasScannedLongEnough(false);
+      };
+    },
+    [services],
+  );
+
+  function giveConsent(): void {
+    setHasConsent(true);
+    // Without the flag, the next scan takes one more tap.
+    flags.setFlag(HAS_SCANNED_FLAG, 'true').catch(() => undefined);
+  }
+
+  const task = useBluetoothTask(bleCentral, hasConsent === true, startDiscovery);
+  return { ...task, peers, hasScannedLongEnough, needsConsent: hasConsent === false, giveConsent };
+}
