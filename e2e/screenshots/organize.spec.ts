@@ -8,7 +8,12 @@ async function openWorkBook(page: Page) {
 }
 
 async function selectFirstContacts(page: Page, contactCount: number) {
-  await longPressControl(page, (await getControl(page, /^A\S+ \S+, /).first().getAttribute('aria-label')) ?? '');
+  await longPressControl(
+    page,
+    (await getControl(page, /^A\S+ \S+, /)
+      .first()
+      .getAttribute('aria-label')) ?? '',
+  );
   for (let index = 1; index < contactCount; index += 1) {
     await page.getByRole('checkbox', { checked: false }).first().click();
   }
@@ -50,7 +55,9 @@ test('groups', async ({ page }) => {
   await captureScreen(page, 'groups-list');
   await pressControl(page, /^Clients, /);
   await captureScreen(page, 'groups-detail');
-  await getControl(page, /^Remove .* from group$/).first().click();
+  await getControl(page, /^Remove .* from group$/)
+    .first()
+    .click();
   await captureScreen(page, 'groups-remove-member');
   await pressControl(page, 'Cancel');
   await pressControl(page, 'Actions for Clients');
@@ -93,7 +100,7 @@ test('advanced search', async ({ page }) => {
   await chooseCondition(page, 1, 'E-mail', 'is empty');
   await pressControl(page, 'Add condition');
   await chooseCondition(page, 2, 'Company', 'starts with');
-  await fillField(page, 'Value 2', 'B');
+  await fillField(page, 'Value 2', 'S');
   await expect(getControl(page, /^\d results?$/, 'heading')).toBeVisible();
   await captureScreen(page, 'search-results');
   await pressControl(page, 'Select');

@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { ContactSection } from '../../database/contactLists';
@@ -16,10 +16,13 @@ import { Text } from '../../ui/Text';
 import { READABLE_COLUMN, SPACING } from '../../ui/theme/metrics';
 import { createStyleHook } from '../../ui/theme/theme';
 import { ContactRow } from './ContactRow';
-import { computeListLayout, getOffsetInSection, type SectionLayout } from './listLayout';
+import { computeListLayout, getListItem, getSectionStartIndex } from './listLayout';
 import { SECTION_INDEX_WIDTH, SectionIndex } from './SectionIndex';
+import { useListExtent } from './useListExtent';
 
 const MIN_INDEXED_ITEM_COUNT = 20;
+/** The list is extended this many screen heights before its end. */
+const EXTENSION_THRESHOLD = 20;
 
 interface RowOptions {
   selectionStore: SelectionStore;
@@ -71,49 +74,62 @@ function LoadedContactList({
 }: ListOptions & { firstPage: FirstPage; sections: ContactSection[] }): ReactNode {
   const styles = useStyles();
   const paddingBottom = useContentBottomPadding();
-  const listRef = useRef<FlashListRef<SectionLayout>>(null);
+  const listRef = useRef<FlashListRef<number>>(null);
   const { hasSectionTitles } = firstPage.source;
   const layout = useMemo(() => computeListLayout(sections, hasSectionTitles), [sections, hasSectionTitles]);
-  const hasIndex = hasSectionTitles && layout.items.length >= MIN_INDEXED_ITEM_COUNT;
+  const hasIndex = hasSectionTitles && layout.itemCount >= MIN_INDEXED_ITEM_COUNT;
   const itemStyle = [styles.item, hasIndex && styles.itemBesideIndex];
 
-  const scrollResetKey = hasHeaderInputs ? null : hashKey([firstPage.source.key]);
+  const sourceKey = hashKey([firstPage.source.key]);
+  const { itemIndexes, extendPast } = useListExtent(layout.itemCount, sourceKey);
+
+  const scrollResetKey = hasHeaderInputs ? null : sourceKey;
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  // A jump waits for the render in which the list receives its target.
+  const [jumpTarget, setJumpTarget] = useState<{ index: number }>();
+  useEffect(() => {
+    if (jumpTarget) void listRef.current?.scrollToIndex({ ...jumpTarget, animated: false });
+  }, [jumpTarget]);
+
   function scrollToSection(sectionIndex: number): void {
-    const section =
-      layout.sections.find((candidate) => candidate.sectionIndex >= sectionIndex) ?? layout.sections.at(-1);
-    if (section) void listRef.current?.scrollToIndex({ index: section.firstItemIndex, animated: false });
+    const index = getSectionStartIndex(layout, sectionIndex);
+    extendPast(index);
+    setJumpTarget({ index });
   }
 
-  function renderItem({ item: section, index }: ListRenderItemInfo<SectionLayout>): ReactElement {
-    const offset = getOffsetInSection(section, index);
+  function renderItem({ item: itemIndex }: ListRenderItemInfo<number>): ReactElement {
+    const item = getListItem(layout, itemIndex);
     return (
       <View style={itemStyle}>
-        {offset === -1 ? (
+        {item.kind === 'title' ? (
           <Text role="heading" variant="label" color="textSecondary" style={styles.sectionTitle}>
-            {SECTION_TITLES[section.sectionIndex]}
+            {SECTION_TITLES[item.sectionIndex]}
           </Text>
         ) : (
-          <CardSegment isFirst={offset === 0} isLast={offset === section.contactCount - 1}>
-            <PagedContactRow {...rowOptions} firstPage={firstPage} contactIndex={section.firstContactIndex + offset} />
+          <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+            <PagedContactRow {...rowOptions} firstPage={firstPage} contactIndex={item.contactIndex} />
           </CardSegment>
         )}
       </View>
     );
   }
 
-  if (layout.items.length === 0 && !header) return emptyState;
+  if (layout.itemCount === 0 && !header) return emptyState;
   return (
     <View style={styles.container}>
       <FlashList
         ref={listRef}
-        data={layout.items}
+        data={itemIndexes}
         renderItem={renderItem}
-        getItemType={(section, index) => (getOffsetInSection(section, index) === -1 ? 'title' : 'contact')}
-        stickyHeaderIndices={hasSectionTitles ? layout.sections.map((section) => section.firstItemIndex) : undefined}
+        getItemType={(itemIndex) => (layout.titleItemIndexes.has(itemIndex) ? 'title' : 'contact')}
+        stickyHeaderIndices={
+          hasSectionTitles ? [...layout.titleItemIndexes].filter((index) => index < itemIndexes.length) : undefined
+        }
+        onEndReached={() => extendPast(itemIndexes.length)}
+        onEndReachedThreshold={EXTENSION_THRESHOLD}
         ListHeaderComponent={header ? <View style={[itemStyle, styles.header]}>{header}</View> : null}
         ListEmptyComponent={<View>{emptyState}</View>}
         renderScrollComponent={hasHeaderInputs ? InputScrollView : undefined}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import { SECTION_TITLES } from '../../domain/listKeys';
@@ -12,6 +12,8 @@ export const SECTION_INDEX_WIDTH = 28;
 
 const MAX_HEIGHT = SECTION_TITLES.length * 17;
 const BUBBLE_SIZE = 56;
+/** A drag reports only the letters on which it rests this long, because each jump renders several screens of rows. */
+const REPORT_DELAY_MS = 50;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The A–Z strip. Tapping or dragging reports an index into `SECTION_TITLES`. */
@@ -21,16 +23,20 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
   const [height, setHeight] = useState(MAX_HEIGHT);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
+  const reportTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const letterHeight = height / SECTION_TITLES.length;
   // A short strip, as in landscape, labels only every second or third position.
   const labelInterval = Math.ceil((TYPOGRAPHY.tab.fontSize + 1) / letterHeight);
+
+  useEffect(() => () => clearTimeout(reportTimerRef.current), []);
 
   function selectIndex(requestedIndex: number): void {
     const index = Math.max(0, Math.min(requestedIndex, SECTION_TITLES.length - 1));
     if (isDragging && index === selectedIndex) return;
     setSelectedIndex(index);
     playHaptic('selection');
-    onSelect(index);
+    clearTimeout(reportTimerRef.current);
+    reportTimerRef.current = setTimeout(() => onSelect(index), REPORT_DELAY_MS);
   }
 
   function handleTouch(event: GestureResponderEvent): void {

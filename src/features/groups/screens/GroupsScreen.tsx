@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { useGroupActions } from '../../../components/groups/useGroupActions';
 import type { Group } from '../../../domain/group';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useBook } from '../../../store/books';
 import { useGroups } from '../../../store/groups';
-import { getStableTone } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/CardList';
 import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/headers/StackHeader';
-import { IconCircle } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { QueryView } from '../../../ui/QueryView';
 import { Row } from '../../../ui/Row';
@@ -31,7 +30,7 @@ export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): Reac
   function renderGroup(group: Group): ReactNode {
     return (
       <Row
-        leading={<IconCircle name="groups" tone={getStableTone(group.name)} />}
+        leading={<GroupAvatar name={group.name} />}
         title={group.name}
         subtitle={t('groups.memberCount', { count: group.memberCount })}
         action={

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactAvatar } from '../../../components/ContactAvatar';
+import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { getRemainingDayCount, type TrashItem } from '../../../domain/trash';
 import { formatRelativeDay } from '../../../i18n/formatDates';
 import { formatDisplayName } from '../../../i18n/formatValues';
 import { useServices } from '../../../store/services';
 import { useSettings } from '../../../store/settings';
 import { useTrashItem, type TrashListing } from '../../../store/trash';
-import { getStableTone } from '../../../ui/Avatar';
-import { IconCircle } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { SkeletonRow } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
@@ -39,7 +38,7 @@ export function TrashRow({ listing, itemIndex, onPress }: TrashRowProps): ReactN
   const daysLeft = t('trash.daysLeft', { count: dayCount });
   return (
     <Row
-      leading={isGroup ? <IconCircle name="groups" tone={getStableTone(name)} /> : <ContactAvatar contact={item} />}
+      leading={isGroup ? <GroupAvatar name={name} /> : <ContactAvatar contact={item} />}
       title={name}
       subtitle={origin}
       maxLineCount={2}

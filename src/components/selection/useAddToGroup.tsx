@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { listGroups } from '../../database/groups';
 import type { Group } from '../../domain/group';
 import { useServices } from '../../store/services';
-import { getStableTone } from '../../ui/Avatar';
 import type { SheetOption } from '../../ui/sheets/OptionSheet';
 import { useSheets } from '../../ui/sheets/useSheets';
+import { GroupAvatar } from '../groups/GroupAvatar';
 import { useGroupActions } from '../groups/useGroupActions';
 
 /** Returns a function that adds contacts to an existing or a new group. It resolves false on cancel. */
@@ -16,7 +16,7 @@ export function useAddToGroup(): (bookId: string, contactIds: readonly string[])
 
   function toOption(group: Group): SheetOption<Group> {
     const description = t('groups.memberCount', { count: group.memberCount });
-    return { value: group, label: group.name, description, icon: 'groups', tone: getStableTone(group.name) };
+    return { value: group, label: group.name, description, leading: <GroupAvatar name={group.name} /> };
   }
 
   return async function addToGroup(bookId, contactIds) {
