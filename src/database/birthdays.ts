@@ -1,9 +1,17 @@
 import type { BirthdayContact } from '../domain/reminders/birthdayPeople';
 import type { SqlReader } from './database';
-import { JSON_LIST, type SqlRow } from './rows';
+import { JSON_LIST } from './rows';
 
 const FROM_BIRTHDAYS =
   'FROM contacts INDEXED BY contacts_by_month_day WHERE birthday IS NOT NULL AND deleted_at IS NULL';
+
+const CONTACT_JSON = `json_object(
+  'id', id, 'bookId', book_id, 'displayName', display_name, 'photoHash', photo_hash,
+  'monthDayKey', substr(birthday, -5), 'birthYear', nullif(CAST(substr(birthday, 1, 4) AS INTEGER), 0),
+  'isCompany', json(iif(is_company, 'true', 'false')),
+  'isReminderEnabled', json(iif(is_reminder_enabled, 'true', 'false')))`;
+
+const CONTACT_ORDER = 'ORDER BY section_index, sort_key, book_id NOT IN (SELECT id FROM books WHERE is_local = 1), id';
 
 export interface BirthdayFilter {
   /** `MM-DD` values. */
@@ -16,19 +24,14 @@ export async function listBirthdayContacts(
   reader: SqlReader,
   { monthDayKeys, isReminderRequired }: BirthdayFilter,
 ): Promise<BirthdayContact[]> {
-  const rows = await reader.queryRows<SqlRow<BirthdayContact>>(
-    `SELECT id, book_id AS bookId, display_name AS displayName, is_company AS isCompany, photo_hash AS photoHash,
-       substr(birthday, -5) AS monthDayKey, nullif(CAST(substr(birthday, 1, 4) AS INTEGER), 0) AS birthYear,
-       is_reminder_enabled AS isReminderEnabled
-     ${FROM_BIRTHDAYS} AND substr(birthday, -5) IN ${JSON_LIST} ${isReminderRequired ? 'AND is_reminder_enabled = 1' : ''}
-     ORDER BY section_index, sort_key, book_id NOT IN (SELECT id FROM books WHERE is_local = 1), id`,
+  const reminderCondition = isReminderRequired ? 'AND is_reminder_enabled = 1' : '';
+  // One JSON value crosses the native bridge several times faster than a row for each contact.
+  const rows = await reader.queryRows<{ contactsJson: string }>(
+    `SELECT json_group_array(${CONTACT_JSON} ${CONTACT_ORDER}) AS contactsJson
+     ${FROM_BIRTHDAYS} AND substr(birthday, -5) IN ${JSON_LIST} ${reminderCondition}`,
     [JSON.stringify(monthDayKeys)],
   );
-  return rows.map((row) => ({
-    ...row,
-    isCompany: row.isCompany === 1,
-    isReminderEnabled: row.isReminderEnabled === 1,
-  }));
+  return rows.flatMap((row) => JSON.parse(row.contactsJson) as BirthdayContact[]);
 }
 
 export async function hasBirthdayWithoutReminder(reader: SqlReader): Promise<boolean> {

@@ -10,8 +10,8 @@ import {
 } from '../domain/reminders/birthdayPeople';
 import type { ServiceContext } from './context';
 
-/** About 4,400 rows when 100,000 contacts have a birthday. */
-const DAYS_PER_QUERY = 16;
+/** About 2,200 contacts when 100,000 contacts have a birthday. */
+const DAYS_PER_QUERY = 8;
 
 /** Reads the matching birthdays of all books. A person who is in several books appears once. */
 export async function readBirthdayGroups(

@@ -60,7 +60,7 @@ export function ReminderSettingsCard(): ReactNode {
         trailing={
           <TimePicker
             value={settings.time}
-            accessibilityLabel={t('birthdays.settings.time')}
+            accessibilityLabel={t('birthdays.settings.timeLabel')}
             languageTag={i18n.language}
             colorScheme={colorScheme}
             onChange={changeTime.run}

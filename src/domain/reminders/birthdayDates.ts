@@ -7,9 +7,7 @@ import type { Birthday } from '../birthday';
 
 export type MonthDay = Pick<Birthday, 'month' | 'day'>;
 
-export const LEAP_YEAR = 2000;
-export const COMMON_YEAR = 2001;
-export const LEAP_DAY_KEY = '02-29';
+const LEAP_DAY_KEY = '02-29';
 /** The next occurrence of any birthday is at most this many days away. */
 export const YEAR_DAY_COUNT = 365;
 

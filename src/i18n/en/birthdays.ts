@@ -13,7 +13,8 @@ export const birthdays = {
   },
   settings: {
     title: 'Reminders',
-    time: 'Reminder time',
+    time: 'Time',
+    timeLabel: 'Reminder time',
     daysBefore: 'Remind me',
     sameDay: 'On the day',
     dayCountBefore_one: '{{count, number}} day before',
@@ -21,7 +22,7 @@ export const birthdays = {
   },
   enableAll: {
     action: 'Turn on for all',
-    done: 'Reminders are on for every birthday',
+    done: 'All reminders are on',
   },
   permissionDenied: 'Notifications are off for Cardshelf, so reminders can’t reach you. Birthdays still show here.',
   schedulingFailed: 'Couldn’t update your birthday reminders. Cardshelf will try again the next time you open it.',

@@ -6,7 +6,7 @@ export const birthdays: Translation<typeof english> = {
   upcoming: '近期生日',
   tomorrow: '明天',
   inDays: '{{dayCount, number}} 天后',
-  dateAndAge: '{{date}} • 满 {{age, number}} 岁',
+  dateAndAge: '{{date}} • 满\u00a0{{age, number}}\u00a0岁',
   ranges: { upcoming: '未来 30 天', year: '全年' },
   reminderFor: '{{name}}的生日提醒',
   greeting: {
@@ -17,6 +17,7 @@ export const birthdays: Translation<typeof english> = {
   settings: {
     title: '提醒',
     time: '提醒时间',
+    timeLabel: '生日提醒时间',
     daysBefore: '提醒日期',
     sameDay: '生日当天',
     dayCountBefore_other: '提前 {{count, number}} 天',

@@ -67,7 +67,7 @@ export const messages: Translation<typeof english> = {
     noBooksMessage: '先创建或导入一本通讯录，再回来发送消息。',
     openBooks: '前往通讯录',
     to: '收件人',
-    nameAndOthers_other: '{{name}}和另外 {{count, number}} 人',
+    nameAndOthers_other: '{{name}}和另外 {{count, number}}\u00a0人',
   },
   choice: {
     channel: '发送渠道',

@@ -5,14 +5,6 @@ import { i18n } from '../../../i18n';
 import type { ServiceContext } from '../../../services/context';
 import { templateSchema } from './messageSchemas';
 
-function createTemplate({ crypto, system }: ServiceContext, content: TemplateContent, templateId?: string): Template {
-  return {
-    ...templateSchema.parse(content),
-    id: templateId ?? crypto.createUuid(),
-    updatedAt: system.getCurrentTime(),
-  };
-}
-
 /** Stores `templates` with their own ids and times, which also undoes a deletion. */
 export function storeTemplates({ database }: ServiceContext, templates: readonly Template[]): Promise<void> {
   return database.runTransaction(async (transaction) => {
@@ -24,9 +16,10 @@ export function storeTemplates({ database }: ServiceContext, templates: readonly
 export async function saveTemplate(
   context: ServiceContext,
   content: TemplateContent,
-  templateId?: string,
+  templateId = context.crypto.createUuid(),
 ): Promise<void> {
-  await storeTemplates(context, [createTemplate(context, content, templateId)]);
+  const updatedAt = context.system.getCurrentTime();
+  await storeTemplates(context, [{ ...templateSchema.parse(content), id: templateId, updatedAt }]);
 }
 
 export function duplicateTemplate(context: ServiceContext, template: Template): Promise<void> {
@@ -47,8 +40,8 @@ export function addStarterTemplates(context: ServiceContext): Promise<void> {
     { channel: 'wechat', subject: '', ...greeting },
     { channel: 'sms', subject: '', ...birthday },
   ];
-  return storeTemplates(
-    context,
-    contents.map((content) => createTemplate(context, content)),
-  );
+  // One time for all keeps them in this order in the list.
+  const updatedAt = context.system.getCurrentTime();
+  const templates = contents.map((content) => ({ ...content, id: context.crypto.createUuid(), updatedAt }));
+  return storeTemplates(context, templates);
 }
