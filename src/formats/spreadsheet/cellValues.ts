@@ -58,7 +58,9 @@ export function splitPhones(text: string): string[] {
 }
 
 export function splitEmails(text: string): string[] {
-  const parts = splitList(text.replace(/mailto:/gi, ''), /[\s;；、|,，]/).filter((part) => part !== '/');
+  const addresses = text.replace(/mailto:/gi, '');
+  if (isValidEmail(addresses)) return [addresses];
+  const parts = splitList(addresses, /[\s;；、|,，]/).filter((part) => part !== '/');
   return parts.length > 0 && parts.every(isValidEmail) ? parts : [text];
 }
 

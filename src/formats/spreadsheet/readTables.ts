@@ -13,9 +13,9 @@ import type { SheetRow, Table } from './table';
 
 const DEFAULT_SHEET_NAME_PATTERN = /^(?:sheet|table|tabelle|feuil|hoja|工作表)? ?\d*$/i;
 
-/** A title has fewer cells than the header, and no phone or e-mail. */
+/** A title, or a pair such as "Exported, 9 May", has few cells and no phone or e-mail. */
 function mayHoldContact({ cells }: SheetRow, { columns }: Table): boolean {
-  return cells.filter(Boolean).length >= Math.max(columns.length, 2) || cells.some(looksLikePhoneOrEmail);
+  return cells.filter(Boolean).length >= Math.max(columns.length, 3) || cells.some(looksLikePhoneOrEmail);
 }
 
 async function readTable(

@@ -15,8 +15,8 @@ export interface CardDraft {
   memberUids: string[];
   /** LABEL properties: addresses as printed on an envelope. */
   printedAddresses: LabeledValue[];
-  /** Properties such as `item1.TEL`, which are read once the X-ABLabel of their group is known. */
-  groupedProperties: { header: PropertyHeader; value: string }[];
+  /** A property such as `item1.TEL` waits for its X-ABLabel. All later ones wait too, which keeps their order. */
+  deferredProperties: { header: PropertyHeader; value: string }[];
 }
 
 /** `value` still has its backslash escapes. */
@@ -31,7 +31,7 @@ export function createCardDraft(reportWarning: ReportWarning): CardDraft {
     uid: '',
     memberUids: [],
     printedAddresses: [],
-    groupedProperties: [],
+    deferredProperties: [],
   };
 }
 

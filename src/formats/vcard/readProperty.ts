@@ -57,7 +57,7 @@ const readOtherProperty: PropertyReader = ({ contact, reportWarning }, value, { 
   else contact.customFields.push(entry);
 };
 
-const READER_BY_NAME: Record<string, PropertyReader> = {
+const READERS: Record<string, PropertyReader> = {
   VERSION: ignoreProperty,
   PRODID: ignoreProperty,
   REV: ignoreProperty,
@@ -103,19 +103,23 @@ const READER_BY_NAME: Record<string, PropertyReader> = {
   'X-ADDRESSBOOKSERVER-MEMBER': (card, value) => card.memberUids.push(parseUid(value)),
 };
 
+const READER_BY_NAME = new Map(Object.entries(READERS));
+
 export const readProperty: PropertyReader = (card, value, header) => {
-  const readValue = READER_BY_NAME[header.name] ?? readOtherProperty;
+  const readValue = READER_BY_NAME.get(header.name) ?? readOtherProperty;
   readValue(card, value, header);
 };
 
-/** Reads `card.groupedProperties`, each with the X-ABLabel of its group as its label. */
-export function readGroupedProperties(card: CardDraft): void {
-  if (card.groupedProperties.length === 0) return;
+/** Reads `card.deferredProperties`, each with the X-ABLabel of its group as its label. */
+export function readDeferredProperties(card: CardDraft): void {
+  if (card.deferredProperties.length === 0) return;
   const labelByGroup = new Map<string, string>();
-  for (const { header, value } of card.groupedProperties) {
-    if (header.name === 'X-ABLABEL') labelByGroup.set(header.group, parseAppleLabel(unescapeText(value)));
+  for (const { header, value } of card.deferredProperties) {
+    if (header.name === 'X-ABLABEL' && header.group) {
+      labelByGroup.set(header.group, parseAppleLabel(unescapeText(value)));
+    }
   }
-  for (const { header, value } of card.groupedProperties) {
+  for (const { header, value } of card.deferredProperties) {
     if (header.name === 'X-ABLABEL') continue;
     readProperty(card, value, { ...header, label: labelByGroup.get(header.group) ?? header.label });
   }

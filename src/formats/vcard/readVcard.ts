@@ -4,7 +4,7 @@ import { assertContactCount } from '../../domain/limits';
 import { addGroup, hasContactDetails } from '../contactValues';
 import type { ImportResult, ImportWarning } from '../importResult';
 import { completeContact, createCardDraft, type CardDraft } from './cardDraft';
-import { readGroupedProperties, readProperty } from './readProperty';
+import { readDeferredProperties, readProperty } from './readProperty';
 import type { PropertyHeader } from './vcardHeader';
 import { forEachProperty } from './vcardProperties';
 
@@ -24,7 +24,7 @@ async function forEachCard(
 
   function endCard(): void {
     if (!card) return;
-    readGroupedProperties(card);
+    readDeferredProperties(card);
     visitCard(card);
     card = outerCards.pop();
   }
@@ -53,7 +53,7 @@ async function forEachCard(
       // Files without a final line break give `END:VCARDBEGIN:VCARD` when they are concatenated.
       if (value.endsWith('BEGIN:VCARD')) beginCard();
     } else if (card && value !== '') {
-      if (header.group) card.groupedProperties.push({ header, value });
+      if (header.group || card.deferredProperties.length > 0) card.deferredProperties.push({ header, value });
       else readProperty(card, value, header);
     }
     previousName = header.name;

@@ -23,14 +23,6 @@ const BARE_ENCODING_PATTERN = /^(?:quoted-printable|base64|[78]bit)$/i;
 const SAMSUNG_LABEL_PATTERN = /^X-CUSTOM\(.*,([^,]*)\)$/i;
 const MAX_HEADER_LENGTH = 4096;
 
-/** Returns the index of the colon that ends the header of `line`, or -1. A colon inside quotes does not count. */
-export function findHeaderEnd(line: string): number {
-  const colonIndex = line.indexOf(':');
-  const quoteIndex = line.indexOf('"');
-  if (quoteIndex === -1 || quoteIndex > colonIndex) return colonIndex;
-  return /^(?:"[^"]*"|[^":])*(?=:)/.exec(line.slice(0, MAX_HEADER_LENGTH))?.[0].length ?? colonIndex;
-}
-
 /** Returns the values of each parameter. vCard 2.1 omits the names TYPE and ENCODING. */
 function parseParameters(text: string): Map<string, string[]> {
   const valuesByName = new Map<string, string[]>();

@@ -1,14 +1,18 @@
 import { getBOMEncoding, isomorphicEncode } from '@exodus/bytes/encoding.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
-import type { JobOptions } from '../../domain/jobs';
-import { isAscii } from '../../domain/text';
+import { throwIfCancelled, yieldIfDue, type JobOptions } from '../../domain/jobs';
 import { decodeText, hasUndecodedCharacter } from '../decodeText';
 import type { ReportWarning } from '../importResult';
-import { findHeaderEnd, parseHeader, type PropertyHeader } from './vcardHeader';
-import { forEachUnfoldedLine } from './vcardLines';
+import { parseHeader, type PropertyHeader } from './vcardHeader';
+import { readUnfoldedChunks } from './vcardLines';
 import { decodeQuotedPrintable } from './vcardText';
 
 const MAX_CACHED_HEADER_COUNT = 1000;
+
+/** A colon inside a quoted parameter does not end the header. */
+const HEADER = /[^:"\r\n]*(?:"[^"\r\n]*"[^:"\r\n]*){0,20}/;
+/** Captures the header, and then either an ASCII value, which needs no decoding, or any other value. */
+const LINE = `(?=[^\\r\\n])(?:(${HEADER.source}):(?:([ -~]*)$|(.*))|.*)`;
 
 interface PropertyVisitor {
   /** `value` is decoded and trimmed, but still has its backslash escapes. */
@@ -17,13 +21,14 @@ interface PropertyVisitor {
 }
 
 /** Visits each property of a vCard file. `encoding` applies to the values that declare no charset. */
-export function forEachProperty(
+export async function forEachProperty(
   bytes: Uint8Array,
   encoding: string | undefined,
   { visitProperty, reportWarning }: PropertyVisitor,
-  options?: JobOptions,
+  { signal }: JobOptions = {},
 ): Promise<void> {
   const hasByteOrderMark = getBOMEncoding(bytes) !== null;
+  const linePattern = new RegExp(LINE, 'gm');
   // A file repeats a few headers thousands of times, so each is parsed once.
   const headerByText = new Map<string, PropertyHeader>();
 
@@ -33,8 +38,12 @@ export function forEachProperty(
     return text;
   }
 
-  function decodeLiteral(byteText: string, charset: string | undefined): string {
-    return isAscii(byteText) ? byteText : decodeBytes(byteText, hasByteOrderMark ? 'utf-8' : charset);
+  function decodeLiteral(byteText: string, charset?: string): string {
+    return decodeBytes(byteText, hasByteOrderMark ? 'utf-8' : charset);
+  }
+
+  function decodeValue(byteText: string, { isQuotedPrintable, charset }: PropertyHeader): string {
+    return isQuotedPrintable ? decodeBytes(decodeQuotedPrintable(byteText), charset) : decodeLiteral(byteText, charset);
   }
 
   function parseAndCacheHeader(text: string): PropertyHeader | null {
@@ -43,20 +52,24 @@ export function forEachProperty(
     return header;
   }
 
-  function visitLine(line: string): void {
-    const colonIndex = findHeaderEnd(line);
-    const headerText = colonIndex === -1 ? '' : line.slice(0, colonIndex);
-    const header = headerByText.get(headerText) ?? parseAndCacheHeader(headerText);
-    if (!header) {
-      if (line.trim() !== '') reportWarning('unreadableValue', decodeLiteral(line, undefined));
-      return;
+  function visitChunk(chunk: string): void {
+    for (let match = linePattern.exec(chunk); match; match = linePattern.exec(chunk)) {
+      const headerText = match[1] ?? '';
+      const asciiValue = match[2];
+      const header = headerByText.get(headerText) ?? parseAndCacheHeader(headerText);
+      if (!header) {
+        if (match[0].trim() !== '') reportWarning('unreadableValue', decodeLiteral(match[0]));
+      } else if (asciiValue !== undefined && !header.isQuotedPrintable) {
+        visitProperty(header, asciiValue.trim());
+      } else {
+        visitProperty(header, decodeValue(asciiValue ?? match[3] ?? '', header).trim());
+      }
     }
-    const byteText = line.slice(colonIndex + 1);
-    const value = header.isQuotedPrintable
-      ? decodeBytes(decodeQuotedPrintable(byteText), header.charset)
-      : decodeLiteral(byteText, header.charset);
-    visitProperty(header, value.trim());
   }
 
-  return forEachUnfoldedLine(hasByteOrderMark ? utf8fromString(decodeText(bytes)) : bytes, visitLine, options);
+  for (const chunk of readUnfoldedChunks(hasByteOrderMark ? utf8fromString(decodeText(bytes)) : bytes)) {
+    throwIfCancelled(signal);
+    visitChunk(chunk);
+    await yieldIfDue();
+  }
 }

@@ -32,7 +32,9 @@ export function splitValue(value: string, separator: ';' | ','): string[] {
 
 /** Takes and returns text with one character per byte. */
 export function decodeQuotedPrintable(byteText: string): string {
-  return byteText.replace(/=([0-9a-f]{2})/gi, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
+  return byteText
+    .replace(/=$/, '')
+    .replace(/=([0-9a-f]{2})/gi, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
 }
 
 function countUtf8Bytes(character: string): number {

@@ -22,7 +22,7 @@ function createIncomingFile(uri: string, isTemporaryCopy: boolean, displayName?:
   const file = new File(uri);
   return {
     name: displayName ?? file.name,
-    // The native getter returns null for an unreadable file, whose `readBytes` then rejects.
+    // A getter, because the native call can throw. It gives null for a missing file, whose `readBytes` then rejects.
     get byteCount() {
       return file.size ?? 0;
     },
