@@ -7,6 +7,14 @@ async function openSetAsLocal(page: Page, bookName: string) {
   await expect(getControl(page, /^Replace/, 'radio')).toBeVisible();
 }
 
+async function makeReceivedBookLocal(page: Page) {
+  await openTab(page, 'More');
+  await pressControl(page, /^Received/);
+  await pressControl(page, /^Harbor Choir/);
+  await pressControl(page, /^Make local book/);
+  await pressControl(page, 'Continue');
+}
+
 async function writeKeepingPhoneContacts(page: Page) {
   await pressControl(page, /^Keep/, 'radio');
   await pressControl(page, 'Write to phone');
@@ -78,6 +86,25 @@ test('pending changes', async ({ page }) => {
   await pressControl(page, /^1 change not on the phone yet/);
   await expect(getControl(page, 'Write to phone')).toBeVisible();
   await captureScreen(page, 'deviceContacts-pending-preview');
+});
+
+test('no access, then granted in the system settings', async ({ page }) => {
+  await openApp(page, 'deny=contacts');
+  await makeReceivedBookLocal(page);
+  await expect(getControl(page, 'Allow access to contacts', 'heading')).toBeVisible();
+  await captureScreen(page, 'deviceContacts-denied');
+  await pressControl(page, 'Open Settings');
+  await pressControl(page, 'Allow all contacts');
+  await pressControl(page, 'Updated', 'radio');
+  await page.mouse.wheel(0, 380);
+  await captureScreen(page, 'deviceContacts-preview-updates');
+});
+
+test('limited access', async ({ page }) => {
+  await openApp(page, 'limit=contacts');
+  await makeReceivedBookLocal(page);
+  await expect(getControl(page, 'Full access is needed', 'heading')).toBeVisible();
+  await captureScreen(page, 'deviceContacts-limited');
 });
 
 test.describe('on a small phone, in Chinese and dark', () => {

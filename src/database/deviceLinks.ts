@@ -10,7 +10,7 @@ import { yieldIfDue } from '../domain/jobs';
 import type { SqlReader, Transaction } from './database';
 import { JSON_LIST } from './rows';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 1000;
 
 /** A link as it is stored. A sync compares the baselines as text, and parses only the rows that changed. */
 export interface LinkRow {
@@ -70,6 +70,7 @@ export async function countLinks(reader: SqlReader): Promise<number> {
 /** Inserts each of `rows`, or replaces the link that has its `contactId`. Call it after writing the contacts. */
 export async function writeLinkRows(transaction: Transaction, rows: readonly LinkRow[]): Promise<void> {
   for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+    await yieldIfDue();
     await transaction.executeStatement(
       `REPLACE INTO device_links
          (contact_id, device_contact_id, is_dirty, photo_hash, photo_fingerprint, app_baseline, device_baseline)

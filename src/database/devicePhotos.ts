@@ -1,17 +1,23 @@
 import type { SqlReader, Transaction } from './database';
 import type { LinkRow } from './deviceLinks';
+import { JSON_LIST } from './rows';
 
 type PhotoLink = Pick<LinkRow, 'contactId' | 'deviceContactId' | 'photoFingerprint'>;
 
 export type DevicePhoto = Pick<LinkRow, 'contactId' | 'photoHash' | 'photoFingerprint'>;
 
-/** Returns the links of the live contacts of `bookId`, in list order. */
-export function listPhotoLinks(reader: SqlReader, bookId: string): Promise<PhotoLink[]> {
+/** Returns, in list order, the links of the live contacts of `bookId` whose device contact has or had a photo. */
+export function listPhotoLinks(
+  reader: SqlReader,
+  bookId: string,
+  deviceIdsWithPhoto: readonly string[],
+): Promise<PhotoLink[]> {
   return reader.queryRows(
     `SELECT contact_id AS contactId, device_contact_id AS deviceContactId, photo_fingerprint AS photoFingerprint
      FROM contacts JOIN device_links ON contact_id = id WHERE book_id = ? AND deleted_at IS NULL
+       AND (photo_fingerprint IS NOT NULL OR device_contact_id IN ${JSON_LIST})
      ORDER BY section_index, sort_key`,
-    [bookId],
+    [bookId, JSON.stringify(deviceIdsWithPhoto)],
   );
 }
 

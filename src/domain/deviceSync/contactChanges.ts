@@ -7,7 +7,7 @@ const SYNC_FIELD_NAMES: readonly SyncFieldName[] = [...DEVICE_FIELD_NAMES, 'phot
 type FieldValue = ContactData[SyncFieldName];
 
 /** Two versions of one side of a link. Both hold only fields that the device stores. */
-export interface ContactChange {
+interface ContactChange {
   before: ContactData;
   after: ContactData;
 }

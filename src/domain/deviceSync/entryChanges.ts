@@ -4,7 +4,7 @@ import { foldCase } from '../text';
 export type Entry = LabeledValue | PostalAddress;
 
 /** An addition has no `before`, and a removal has no `after`. */
-export interface EntryChange<TEntry extends Entry> {
+interface EntryChange<TEntry extends Entry> {
   before?: TEntry;
   after?: TEntry;
 }

@@ -36,7 +36,7 @@ export interface RemoveStep {
 
 export type DeviceWriteStep = AddStep | UpdateStep | RemoveStep;
 
-export interface DeviceWriteInput {
+interface DeviceWriteInput {
   fieldNames: readonly DeviceFieldName[];
   /** The live contacts of the book to write. */
   contacts: readonly ContactRecord[];

@@ -32,11 +32,11 @@ export const books = {
   welcome: {
     title: 'Welcome to Cardshelf',
     message: 'All your address books on one shelf.',
-    books: { title: 'A book for every circle', message: 'Keep work, family and club contacts apart.' },
-    transfer: { title: 'Straight to another phone', message: 'No account, no cloud, no internet needed.' },
+    books: { title: 'A book for every circle', message: 'Keep work, family and clubs apart.' },
+    transfer: { title: 'Straight to another phone', message: 'No account, no cloud, no internet.' },
     safety: { title: 'Always a way back', message: 'Trash and snapshots undo a mistake.' },
     permission:
-      'Next, your phone asks about contacts. Allow access to get them as your first book. Cardshelf changes them only when you confirm.',
+      'Next, your phone asks about contacts. They become your first book, and Cardshelf changes them only when you confirm.',
   },
   importing: {
     title: 'Bringing in your contacts',
@@ -49,7 +49,7 @@ export const books = {
   },
   banner: {
     undetermined: 'Allow access to this phone’s contacts to bring them in and to set a book as local.',
-    denied: 'Cardshelf can’t see this phone’s contacts, so it can’t keep up with them or set a book as local.',
+    denied: 'Cardshelf can’t see this phone’s contacts, so syncing and “Set as local” are off.',
     limited: 'Only some of this phone’s contacts are shared with Cardshelf. Writing to the phone needs full access.',
     syncFailed: 'Couldn’t get the latest from this phone’s contacts. Your books are safe.',
   },

@@ -93,7 +93,7 @@ export const deviceContacts = {
       skipped: 'Not removed, because another change failed.',
     },
     unstored: 'Written without: {{fields}}',
-    goingBack: 'To go back, restore this snapshot of “{{name}}” in Backups, then write that book to the phone.',
+    goingBack: 'To undo this, open Backups, restore the {{time}} snapshot of “{{name}}” and write it to the phone.',
     reviewRest: 'Review the rest',
   },
 } as const;

@@ -31,8 +31,8 @@ export const books: Translation<typeof english> = {
   welcome: {
     title: '欢迎使用 Cardshelf',
     message: '所有通讯录，都在一个书架上。',
-    books: { title: '每个圈子一本通讯录', message: '把工作、家人和社团的联系人分开。' },
-    transfer: { title: '直接传到另一部手机', message: '无需账号，不经云端，不用联网。' },
+    books: { title: '每个圈子一本通讯录', message: '工作、家人、社团互不混淆。' },
+    transfer: { title: '直接传到另一部手机', message: '无需账号、云端或网络。' },
     safety: { title: '随时可以反悔', message: '回收站和快照帮你撤销误操作。' },
     permission:
       '接下来手机会询问联系人权限。允许后，手机联系人将成为你的第一本通讯录。未经你确认，Cardshelf 不会改动它们。',

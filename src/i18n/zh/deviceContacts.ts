@@ -85,7 +85,7 @@ export const deviceContacts: Translation<typeof english> = {
       skipped: '因其他更改失败，未移除。',
     },
     unstored: '已写入，但不含：{{fields}}',
-    goingBack: '如需撤销，请在“备份”中恢复“{{name}}”的这份快照，再把该通讯录写入手机。',
+    goingBack: '如需撤销，请在“备份”中恢复“{{name}}”在 {{time}} 的快照，再写入手机。',
     reviewRest: '查看剩余更改',
   },
 };

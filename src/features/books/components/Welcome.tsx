@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRequestContactAccess } from '../../../store/deviceContacts';
-import { Banner } from '../../../ui/Banner';
 import { ShelfMark } from '../../../ui/BookCover';
 import { Button } from '../../../ui/Button';
 import { IconCircle } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { useAction } from '../../../ui/useAction';
 
 const BENEFITS = [
@@ -44,9 +43,11 @@ export function Welcome(): ReactNode {
             />
           ))}
         </View>
-        <Banner icon="contacts" message={t('books.welcome.permission')} />
       </ScrollView>
       <View style={[styles.column, styles.action]}>
+        <Text variant="secondary" color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {t('books.welcome.permission')}
+        </Text>
         <Button label={t('common.continue')} isBusy={requestAccess.isRunning} onPress={requestAccess.run} />
       </View>
     </Screen>
@@ -55,8 +56,8 @@ export function Welcome(): ReactNode {
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingHorizontal: SPACING.lg },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, paddingTop: SPACING.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingTop: SPACING.xxl },
   heading: { alignItems: 'center', gap: SPACING.xs },
   title: { marginTop: SPACING.xl },
-  action: { paddingVertical: SPACING.lg },
+  action: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ContactAvatar } from '../../../components/ContactAvatar';
 import { summarizeContact } from '../../../domain/names';
+import { formatTimestamp } from '../../../i18n/formatDates';
 import { formatDisplayName, formatNumber } from '../../../i18n/formatValues';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { Banner } from '../../../ui/Banner';
@@ -90,7 +91,13 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
           label: t(`deviceContacts.report.kinds.${kind}`),
         }))}
       />
-      <Banner tone="success" message={t('deviceContacts.report.goingBack', { name: snapshot.bookName })} />
+      <Banner
+        tone="success"
+        message={t('deviceContacts.report.goingBack', {
+          name: snapshot.bookName,
+          time: formatTimestamp(snapshot.createdAt, 'time'),
+        })}
+      />
     </>
   );
   const footer = (

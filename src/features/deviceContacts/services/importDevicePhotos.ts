@@ -24,8 +24,11 @@ export async function importDevicePhotos(context: ServiceContext, signal?: Abort
   const book = await findLocalBook(database);
   if (!book) return;
   const fingerprintById = await deviceContacts.listPhotoFingerprints();
-  const changedLinks = (await listPhotoLinks(database, book.id)).filter(({ deviceContactId, photoFingerprint }) => {
-    return fingerprintById.has(deviceContactId) && fingerprintById.get(deviceContactId) !== photoFingerprint;
+  const deviceIdsWithPhoto = [...fingerprintById.keys()].filter((id) => fingerprintById.get(id));
+  const changedLinks = (await listPhotoLinks(database, book.id, deviceIdsWithPhoto)).filter((link) => {
+    const fingerprint = fingerprintById.get(link.deviceContactId);
+    // A contact that limited access hides has no entry.
+    return fingerprint !== undefined && fingerprint !== link.photoFingerprint;
   });
 
   for (const links of splitIntoBatches(changedLinks, PHOTOS_PER_COMMIT)) {

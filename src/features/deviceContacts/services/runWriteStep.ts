@@ -11,7 +11,7 @@ import { hasChangedSinceCapture } from './captureDeviceContacts';
 const DEVICE_PHOTO_MAX_DIMENSION = 720;
 
 /** `conflict`: the contact changed on the device after the snapshot. `skipped`: a removal that follows a failure. */
-export type StepStatus = 'written' | 'failed' | 'conflict' | 'skipped';
+type StepStatus = 'written' | 'failed' | 'conflict' | 'skipped';
 
 export interface StepResult {
   status: StepStatus;
