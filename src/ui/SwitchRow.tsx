@@ -14,6 +14,7 @@ export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps): Reac
   const colors = useColors();
   return (
     <Switch
+      accessible
       aria-label={label}
       value={isOn}
       disabled={isDisabled}
