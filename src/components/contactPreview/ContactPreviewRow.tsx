@@ -8,8 +8,8 @@ import { useAction } from '../../ui/useAction';
 import { ContactAvatar } from '../ContactAvatar';
 import { ContactPreviewSheet } from './ContactPreviewSheet';
 
-/** A normalized contact that is in no book. A tap shows its fields. */
-export function ContactPreviewRow({ contact }: { contact: ContactData }): ReactNode {
+/** A row for a normalized contact, which need not be stored. A tap shows its fields. */
+export function ContactPreviewRow({ contact, action }: { contact: ContactData; action?: ReactNode }): ReactNode {
   const { openSheet } = useSheets();
   const summary = summarizeContact({ ...contact, id: '' });
   const showFields = useAction(() => openSheet(() => <ContactPreviewSheet contact={contact} summary={summary} />));
@@ -19,6 +19,7 @@ export function ContactPreviewRow({ contact }: { contact: ContactData }): ReactN
       title={formatDisplayName(summary.displayName)}
       subtitle={formatPhone(summary.subtitle)}
       maxLineCount={1}
+      action={action}
       onPress={showFields.run}
     />
   );

@@ -34,7 +34,7 @@ function FieldRow({ icon, label, text }: { icon: IconName; label: string; text: 
   return <Row leading={<Icon name={icon} size={20} />} overline={label} title={text} isTitleSelectable />;
 }
 
-/** Shows every field of a contact that is in no book, and offers no actions. */
+/** Shows every field of `contact`, and offers no actions. */
 export function ContactPreviewSheet({
   contact,
   summary,

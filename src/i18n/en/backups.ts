@@ -10,7 +10,7 @@ export const backups = {
   },
   retention:
     'A book that changes gets a daily snapshot, and its newest {{limit, number}} are kept. All others stay until you delete them.',
-  storageNotice: 'Snapshots live only on this phone. Export a copy in case you lose it or remove the app.',
+  storageNotice: 'Snapshots live only on this phone. Export a copy in case the phone is lost or reset.',
   exportBook: 'Export a book',
   reasons: {
     manual: 'Saved by you',
@@ -33,7 +33,7 @@ export const backups = {
     deletedBookHint: 'Bring it back as a new book',
     title: 'Restore “{{name}}”?',
     message:
-      'The book goes from {{currentCount}} to the {{restoredCount}} of this snapshot. Anyone added since moves to Trash. A snapshot of the book as it is now is saved first.',
+      'The book goes back to this snapshot’s {{restoredCount}}, and anyone added since moves to Trash. A snapshot of its current {{currentCount}} is saved first.',
     deletedBookMessage: 'This book was deleted. It comes back as a new book with {{restoredCount}}.',
     progress: 'Restoring “{{name}}”',
     done: 'Restored “{{name}}”',

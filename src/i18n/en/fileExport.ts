@@ -9,7 +9,7 @@ export const fileExport = {
   mailHint: 'Attach it to a new e-mail',
   mailUnavailable: 'No mail app is set up on this phone.',
   share: 'Message or share',
-  shareHint: 'Messages, WeChat, a nearby device or Files',
+  shareHint: 'Any app, or a nearby device',
   mailSubject: 'Contacts from Cardshelf',
   mailBody: 'Open the attached file to import these contacts.',
   mailSent: 'E-mail sent',

@@ -21,7 +21,7 @@ export const received = {
   deleted: 'Deleted “{{name}}”',
   empty: {
     title: 'Nothing received yet',
-    message: 'Books and contacts from a nearby phone wait here until you decide what to do with them.',
+    message: 'Books and contacts from a nearby phone wait here for you to merge or keep.',
     action: 'Open Transfer',
   },
   missing: { title: 'This package is gone', message: 'It was deleted from Received.' },

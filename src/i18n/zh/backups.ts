@@ -11,7 +11,7 @@ export const backups: Translation<typeof english> = {
     latest: '上次快照：{{time}}',
   },
   retention: '有更改的通讯录每天自动保存一份快照，保留最新的 {{limit, number}} 份。其他快照会一直保留，直到你删除。',
-  storageNotice: '快照只保存在这部手机上。请导出一份，以防手机丢失或应用被移除。',
+  storageNotice: '快照只保存在这部手机上。请导出一份，以防手机丢失或被重置。',
   exportBook: '导出通讯录',
   reasons: {
     manual: '手动保存',
@@ -34,7 +34,7 @@ export const backups: Translation<typeof english> = {
     deletedBookHint: '恢复为一本新通讯录',
     title: '恢复“{{name}}”？',
     message:
-      '通讯录将从现在的 {{currentCount}}恢复为快照中的 {{restoredCount}}。之后添加的联系人会移入回收站。恢复前会先为当前内容保存快照。',
+      '通讯录将恢复为快照中的 {{restoredCount}}，此后添加的联系人会移入回收站。恢复前会先为现有的 {{currentCount}}保存快照。',
     deletedBookMessage: '这本通讯录已被删除，将恢复为一本新通讯录，包含 {{restoredCount}}。',
     progress: '正在恢复“{{name}}”',
     done: '已恢复“{{name}}”',

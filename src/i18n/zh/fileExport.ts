@@ -12,7 +12,7 @@ export const fileExport: Translation<typeof english> = {
   mailHint: '作为附件添加到新邮件',
   mailUnavailable: '这部手机上还没有可用的邮件应用。',
   share: '消息或分享',
-  shareHint: '信息、微信、附近的设备或“文件”',
+  shareHint: '发给任意应用或附近的设备',
   mailSubject: '来自 Cardshelf 的联系人',
   mailBody: '打开附件即可导入这些联系人。',
   mailSent: '邮件已发送',

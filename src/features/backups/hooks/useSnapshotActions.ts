@@ -42,6 +42,8 @@ export function useSnapshotActions({ snapshot, book, bookName: name, isLastCopy 
     showToast(t('backups.restore.done', { name }), {
       undo: undoSnapshot ? () => restoreWithProgress(undoSnapshot) : undefined,
     });
+    // This snapshot holds the phone's contacts, so the restore is complete only once they are written back.
+    if (snapshot.reason === 'beforeDeviceWrite') navigation.navigate('DeviceWrite', { bookId: snapshot.bookId });
   }
 
   function handleMerge(): void {

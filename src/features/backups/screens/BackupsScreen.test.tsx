@@ -5,6 +5,8 @@ import { listStoredNames, seedBook } from '../../../../test/factories';
 import { createPresetDevice, renderApp } from '../../../../test/renderApp';
 import { fillField, pressControl } from '../../../../test/userActions';
 import { markBookDeleted } from '../../../database/books';
+import { createSnapshot } from '../../../services/createSnapshot';
+import { readBookContent } from '../../../services/scopeContent';
 
 async function openBackups({ isBookDeleted = false } = {}) {
   const device = await createPresetDevice();
@@ -66,6 +68,29 @@ test('restores a deleted book', async () => {
 
   await screen.findByText('Restored “Work”');
   expect(await listStoredNames(device, book.id)).toEqual(['Ann']);
+});
+
+test('restoring a snapshot of the phone’s contacts offers to write them back', async () => {
+  const device = await createPresetDevice();
+  const book = await seedBook(device, { contacts: [{ firstName: 'Ann' }] });
+  await createSnapshot(device, { content: await readBookContent(device, book.id), reason: 'beforeDeviceWrite' });
+  await renderApp(device);
+  await pressControl('Backups');
+
+  await pressControl(/^Phone’s contacts/);
+  await pressControl(/^Restore,/);
+  await pressControl('Restore');
+
+  expect(await screen.findByRole('heading', { name: 'Set as local' })).toBeOnTheScreen();
+});
+
+test('says that an imported file is not a valid backup', async () => {
+  const { device } = await openBackups();
+  device.documents.queuePickedFile({ name: 'Work.abook', bytes: Buffer.from('{"format":"abook","version":2}') });
+
+  await pressControl('Import file');
+
+  expect(await screen.findByText("This file isn't a valid address book backup")).toBeOnTheScreen();
 });
 
 describe('export', () => {

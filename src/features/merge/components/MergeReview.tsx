@@ -60,7 +60,7 @@ export function MergeReview({
   const footer = (
     <ConfirmButtons
       label={t('merge.confirm')}
-      isBusy={isApplying}
+      isBusy={isApplying || planQuery.isPlaceholderData}
       onPress={() => applyPlan(plan, keepBothIds)}
       onCancel={navigation.goBack}
     />

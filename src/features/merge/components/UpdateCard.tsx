@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ContactAvatar } from '../../../components/ContactAvatar';
+import { ChangeLine } from '../../../components/contactPreview/ChangeLine';
+import { ContactPreviewRow } from '../../../components/contactPreview/ContactPreviewRow';
 import type { Contact } from '../../../domain/contact';
 import type { ContactUpdate } from '../../../domain/merge/planMerge';
-import { summarizeContact } from '../../../domain/names';
+import { getDisplayName } from '../../../domain/names';
 import { formatDisplayName } from '../../../i18n/formatValues';
 import { Card } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
 import { SPACING } from '../../../ui/theme/metrics';
-import { ChangeLine } from './ChangeLine';
 
 const AVATAR_SIZE = 40;
 
@@ -23,23 +22,17 @@ interface UpdateCardProps {
 
 export function UpdateCard({ update, isKeepingBoth, onToggleKeepBoth }: UpdateCardProps): ReactNode {
   const { t } = useTranslation();
-  const summary = summarizeContact(update.existing);
-  const name = formatDisplayName(summary.displayName);
+  const name = formatDisplayName(getDisplayName(update.existing));
   const toggleButton = (
     <TextButton
       label={t(isKeepingBoth ? 'merge.combine' : 'merge.keepBoth')}
       accessibilityLabel={t(isKeepingBoth ? 'merge.combineFor' : 'merge.keepBothFor', { name })}
-      onPress={() => onToggleKeepBoth(summary.id)}
+      onPress={() => onToggleKeepBoth(update.existing.id)}
     />
   );
   return (
     <Card variant="plain">
-      <Row
-        leading={<ContactAvatar contact={summary} size={AVATAR_SIZE} />}
-        title={name}
-        maxLineCount={2}
-        action={toggleButton}
-      />
+      <ContactPreviewRow contact={update.existing} action={toggleButton} />
       <View style={styles.changes}>
         {isKeepingBoth ? (
           <Text variant="secondary" color="textSecondary">

@@ -31,12 +31,13 @@ export function useMerge(book: AddressBook, documentPath: string): Merge {
   const [pinnedBook, setPinnedBook] = useState<AddressBook>();
   const { name } = book;
 
-  const planQuery = useBookQuery(
+  const planQuery = useBookQuery<BookMergePlan>(
     pinnedBook ?? book,
     ['mergePlan', documentPath],
     async (context, options) =>
       planBookMerge(context, book.id, await readBookDocument(context, documentPath, options), options),
-    { gcTime: 0 },
+    // When a background sync changes the book, the previous plan stays on screen until the new one is ready.
+    { gcTime: 0, placeholderData: (plan) => (plan?.target.book.id === book.id ? plan : undefined) },
   );
 
   function undoMerge(snapshot: Snapshot): Promise<unknown> {

@@ -56,6 +56,15 @@ describe('a received package', () => {
     );
   });
 
+  test('"Make local book" opens the review of what changes on the phone', async () => {
+    await openPackage();
+
+    await pressControl(/^Make local book/);
+    await pressControl('Continue');
+
+    expect(await screen.findByRole('heading', { name: 'Set as local' })).toBeOnTheScreen();
+  });
+
   test('is deleted with its file after a confirmation', async () => {
     const { device, receivedPackage } = await openPackage();
 
