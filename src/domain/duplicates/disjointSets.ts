@@ -1,4 +1,4 @@
-export interface DisjointSets {
+interface DisjointSets {
   /** Returns the lowest index in the set of `index`. */
   findRoot(index: number): number;
   joinSets(firstIndex: number, secondIndex: number): void;

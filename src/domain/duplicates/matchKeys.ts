@@ -15,7 +15,7 @@ export interface MatchValues extends Pick<ContactData, 'firstName' | 'middleName
 }
 
 /** Returns '' for a filler such as `0` or `n/a`. The last digits let national and international forms match. */
-function getPhoneKey(phone: string): string {
+export function getPhoneKey(phone: string): string {
   if (extractDigits(phone).length < MIN_COMPARED_DIGIT_COUNT) return '';
   if (!isDialable(phone)) return foldCase(phone);
   const { mainNumber, suffix } = splitPhone(phone);

@@ -55,6 +55,17 @@ test('offers a birthday without a year only when no member has that day with a y
   expect(listFieldOptions(members, 'birthday')).toEqual(['1990-03-01', '--03-02']);
 });
 
+test.each([
+  [undefined, ['02079460018', '112', '+442079460018']],
+  [true, ['112', '+442079460018']],
+])('with isInternationalFormOnly %s, keeps the phones %j', (isInternationalFormOnly, expectedPhones) => {
+  const valuesList = ['02079460018', '112', '+442079460018'].map((value) => ({ phones: [{ label: '', value }] }));
+
+  const { phones } = buildMergedContact(buildMembers(...valuesList), { isInternationalFormOnly });
+
+  expect(phones.map((phone) => phone.value)).toEqual(expectedPhones);
+});
+
 test('puts the member with the most values first', () => {
   const members = buildMembers({ firstName: 'sam' }, { firstName: 'Sam', company: 'Oak' }, { firstName: 'SAM' });
 

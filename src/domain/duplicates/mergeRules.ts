@@ -1,6 +1,7 @@
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type ContactData, type ContactRecord } from '../contact';
 import { unionContactLists } from '../contactLists';
 import { getFullName } from '../names';
+import { getPhoneKey } from './matchKeys';
 
 /** The most contacts whose differing values one preview offers. Identical contacts have no limit. */
 export const MAX_MERGE_CONTACT_COUNT = 20;
@@ -22,7 +23,10 @@ export const CHOICE_FIELD_NAMES = ['fullName', 'photoHash', ...SEPARATE_TEXT_FIE
 export type ChoiceFieldName = (typeof CHOICE_FIELD_NAMES)[number];
 
 /** The values that the user picked from `listFieldOptions`. */
-export type MergeChoices = Partial<Record<ChoiceFieldName, string>>;
+export interface MergeChoices extends Partial<Record<ChoiceFieldName, string>> {
+  /** Drops the phones of `listNationalForms`. */
+  isInternationalFormOnly?: boolean;
+}
 
 function countValues(contact: ContactData): number {
   const scalarValues = [...TEXT_FIELD_NAMES.map((name) => contact[name]), contact.birthday, contact.photoHash];
@@ -68,6 +72,13 @@ export function listFieldOptions(members: readonly ContactData[], fieldName: Cho
   return values;
 }
 
+/** Returns the phones without a country code that match a phone with one. */
+export function listNationalForms(members: readonly ContactData[]): string[] {
+  const phones = listDistinctValues(members.flatMap((member) => member.phones.map((phone) => phone.value)));
+  const internationalKeys = listDistinctValues(phones.filter((phone) => phone.startsWith('+')).map(getPhoneKey));
+  return phones.filter((phone) => !phone.startsWith('+') && internationalKeys.includes(getPhoneKey(phone)));
+}
+
 /** Returns `choice`, or the default when it is not among `options`, as after its contact was left out. */
 export function resolveChoice(options: readonly string[], choice: string | undefined): string {
   return options.find((option) => option === choice) ?? options[0] ?? '';
@@ -84,11 +95,13 @@ export function buildMergedContact(members: readonly ContactRecord[], choices: M
   const fullName = getValue('fullName');
   const { firstName, middleName, lastName } =
     sortDescending(members, countNameParts).find((member) => getFullName(member) === fullName) ?? union;
+  const droppedPhones = choices.isInternationalFormOnly ? listNationalForms(members) : [];
   const mergedContact = {
     ...union,
     firstName,
     middleName,
     lastName,
+    phones: union.phones.filter((phone) => !droppedPhones.includes(phone.value)),
     birthday: getValue('birthday') || null,
     photoHash: getValue('photoHash') || null,
     notes: getValue('notes'),

@@ -38,6 +38,8 @@ export const duplicates = {
     photoOption: 'Photo {{position, number}}',
     combineNotes: 'Combine the notes',
     singleNote: 'Only this note',
+    internationalOnly: 'Keep each number once',
+    droppedNumbers: 'Removes {{numbers}} and keeps the form with the country code.',
     keptFromBoth: 'Kept from both',
     keptFromAll: 'Kept from all',
     reminder: 'Birthday reminder',

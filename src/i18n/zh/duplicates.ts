@@ -11,7 +11,7 @@ export const duplicates: Translation<typeof english> = {
   empty: { title: '没有重复联系人', message: '“{{name}}”中没有需要合并的联系人。' },
   identical: {
     title_other: '{{count, number}} 个完全相同的副本',
-    message: '所有资料都一致，无需逐项选择。',
+    message: '资料完全一致，无需选择。',
     mergeAll: '合并所有相同项',
     confirmTitle_other: '合并 {{count, number}} 个完全相同的副本？',
     confirmMessage: '每位联系人保留一份，分组、提醒和收藏都不会丢失。副本会移到回收站。',
@@ -35,6 +35,8 @@ export const duplicates: Translation<typeof english> = {
     photoOption: '照片 {{position, number}}',
     combineNotes: '合并所有备注',
     singleNote: '只保留这条',
+    internationalOnly: '相同号码只保留一个',
+    droppedNumbers: '移除 {{numbers}}，保留带国家/地区代码的号码。',
     keptFromBoth: '一并保留',
     keptFromAll: '全部保留',
     reminder: '生日提醒',

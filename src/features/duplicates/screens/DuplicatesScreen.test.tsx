@@ -7,7 +7,7 @@ import {
   type ContactValues,
 } from '../../../../test/factories';
 import { createPresetDevice, renderApp, restartApp } from '../../../../test/renderApp';
-import { longPressControl, openTab, performAndFlush, pressControl } from '../../../../test/userActions';
+import { longPressControl, openTab, performAndFlush, pressControl, toggleSwitch } from '../../../../test/userActions';
 
 const SAM_CONTACTS = [
   { firstName: 'Sam', lastName: 'Rivera', company: 'Oak & Iron', notes: 'Tenor', phone: '+12025550151' },
@@ -75,6 +75,20 @@ test('merges with the chosen photo', async () => {
 
   await screen.findByText('Merged 2 contacts');
   expect(await listStoredContacts(device, book.id)).toMatchObject([{ photoHash: book.contacts[1].photoHash }]);
+});
+
+test('drops the national form of a number on request', async () => {
+  const { device, book } = await openDuplicates([
+    { firstName: 'Ann', phone: '02079460018' },
+    { firstName: 'Ann', phone: '+442079460018' },
+  ]);
+  await pressControl(/^Ann/);
+
+  await toggleSwitch(/^Keep each number once/);
+  await pressControl('Merge');
+
+  await screen.findByText('Merged 2 contacts');
+  expect(await listStoredContacts(device, book.id)).toMatchObject([{ phones: [{ value: '+442079460018' }] }]);
 });
 
 test('does not change a member that is left out', async () => {

@@ -18,7 +18,7 @@ import type { ServiceContext } from '../../../services/context';
 import { readScopeContent } from '../../../services/scopeContent';
 
 /** What a merge changed, which is what `undoMerge` needs. */
-export interface MergeResult {
+interface MergeResult {
   /** The book after the merge. */
   book: AddressBook;
   /** The contacts that remain, as they were before the merge. */

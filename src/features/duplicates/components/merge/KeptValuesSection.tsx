@@ -21,6 +21,9 @@ const ICON_BY_CHOICE_FIELD: Partial<Record<ChoiceFieldName, IconName>> = {
   notes: 'notes',
 };
 
+/** These follow the list entries, as on the contact's own screen. */
+const TRAILING_FIELD_NAMES: ChoiceFieldName[] = ['birthday', 'notes'];
+
 function formatField(contact: ContactRecord, fieldName: ChoiceFieldName): string {
   if (fieldName === 'fullName') return getFullName(contact);
   if (fieldName === 'photoHash') return i18n.t('duplicates.merge.yes');
@@ -29,12 +32,16 @@ function formatField(contact: ContactRecord, fieldName: ChoiceFieldName): string
 }
 
 function listKeptValues(contact: ContactRecord, fieldNames: readonly ChoiceFieldName[]): KeptValue[] {
-  const fieldValues = fieldNames.map((fieldName) => ({
+  const describeField = (fieldName: ChoiceFieldName): KeptValue => ({
     icon: ICON_BY_CHOICE_FIELD[fieldName] ?? 'person',
     label: i18n.t(`fields.names.${fieldName}`),
     text: formatField(contact, fieldName),
-  }));
-  const values: KeptValue[] = [...fieldValues, ...describeEntries(contact)];
+  });
+  const values: KeptValue[] = [
+    ...fieldNames.filter((fieldName) => !TRAILING_FIELD_NAMES.includes(fieldName)).map(describeField),
+    ...describeEntries(contact),
+    ...fieldNames.filter((fieldName) => TRAILING_FIELD_NAMES.includes(fieldName)).map(describeField),
+  ];
   if (contact.groups.length > 0) {
     values.push({ icon: 'group', label: i18n.t('fields.names.groups'), text: contact.groups.join(' · ') });
   }

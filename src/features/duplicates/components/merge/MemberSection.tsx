@@ -14,7 +14,7 @@ import { Section } from '../../../../ui/Section';
 function describeMember(member: Contact): RowContentProps {
   const summary = summarizeContact(member);
   const title = formatDisplayName(summary.displayName);
-  const details = [member.company, formatPhone(member.phones[0]?.value ?? ''), member.emails[0]?.value];
+  const details = [member.company, formatPhone(member.phones[0]?.value ?? '') || member.emails[0]?.value];
   const otherDetails = details.filter((detail) => detail !== title);
   return { leading: <ContactAvatar contact={summary} />, title, subtitle: joinNonEmpty(otherDetails, '\n') };
 }

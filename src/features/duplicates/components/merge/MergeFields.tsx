@@ -11,6 +11,7 @@ import {
 import { Text } from '../../../../ui/Text';
 import { FieldChoiceSection } from './FieldChoiceSection';
 import { KeptValuesSection } from './KeptValuesSection';
+import { NationalFormsCard } from './NationalFormsCard';
 
 interface MergeFieldsProps {
   /** Two or more contacts. */
@@ -36,6 +37,11 @@ export function MergeFields({ members, choices, onChange }: MergeFieldsProps): R
             onChange={(value) => onChange({ ...choices, [fieldName]: value })}
           />
         ))}
+      <NationalFormsCard
+        members={members}
+        isOn={choices.isInternationalFormOnly ?? false}
+        onChange={(isInternationalFormOnly) => onChange({ ...choices, isInternationalFormOnly })}
+      />
       <KeptValuesSection
         title={t(members.length === 2 ? 'duplicates.merge.keptFromBoth' : 'duplicates.merge.keptFromAll')}
         mergedContact={buildMergedContact(members, choices)}

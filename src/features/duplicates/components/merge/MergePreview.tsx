@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { Contact } from '../../../../domain/contact';
 import type { MergeChoices } from '../../../../domain/duplicates/mergeRules';
 import { summarizeContact } from '../../../../domain/names';
+import { formatDisplayName } from '../../../../i18n/formatValues';
 import type { BookCluster } from '../../../../services/findBookDuplicates';
 import { useSelectionStore } from '../../../../store/selection';
 import { Banner } from '../../../../ui/Banner';
@@ -25,6 +26,20 @@ interface MergePreviewProps {
   onMerge: (includedMembers: Contact[], choices: MergeChoices) => void;
   /** Shown at the end of the body. */
   children?: ReactNode;
+}
+
+/** A name that all members share is the title, because no choice of name follows to say who they are. */
+function SummaryCard({ members, cluster }: Pick<MergePreviewProps, 'members' | 'cluster'>): ReactNode {
+  const { t } = useTranslation();
+  const contacts = members.map(summarizeContact);
+  const [name = '', ...otherNames] = new Set(contacts.map((contact) => formatDisplayName(contact.displayName)));
+  const countText = t('common.contactCount', { count: members.length });
+  const texts = otherNames.length === 0 ? { title: name, subtitle: countText } : { title: countText };
+  return (
+    <Card variant="padded">
+      <ClusterSummary variant="card" contacts={contacts} cluster={cluster} {...texts} />
+    </Card>
+  );
 }
 
 export function MergePreview({
@@ -55,14 +70,7 @@ export function MergePreview({
   return (
     <Screen header={header} footer={footer}>
       <ScrollBody>
-        <Card variant="padded">
-          <ClusterSummary
-            variant="card"
-            contacts={members.map(summarizeContact)}
-            title={t('common.contactCount', { count: members.length })}
-            cluster={cluster}
-          />
-        </Card>
+        <SummaryCard members={members} cluster={cluster} />
         {(members.length > 2 || !canMerge) && (
           <MemberSection members={members} includedIds={selectedIds} onToggle={toggleId} />
         )}
