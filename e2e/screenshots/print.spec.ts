@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { captureScreen, fillField, getControl, openApp, pressControl } from '../support/app';
+import { captureScreen, fillField, getControl, openApp, openTab, pressControl } from '../support/app';
 
 async function openPrint(page: Page, bookName: string) {
   await pressControl(page, `Actions for ${bookName}`);
@@ -49,7 +49,9 @@ test('empty book', async ({ page }) => {
   await pressControl(page, 'New book');
   await fillField(page, 'Book name', 'Chess club');
   await pressControl(page, 'Create');
-  await openPrint(page, 'Chess club');
+  await openPrint(page, 'Work');
+  await pressControl(page, 'Change what to print');
+  await pressControl(page, /^Chess club/);
   await expect(getControl(page, 'Nothing to print', 'heading')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
   await captureScreen(page, 'print-empty');
@@ -80,4 +82,16 @@ test('pages of 600 contacts as PDF', async ({ page, context }) => {
   await pressControl(page, 'Cards', 'radio');
   await waitForPreview(page, 'article');
   await capturePdf('print-cards');
+});
+
+test.describe('dark, Chinese and 320 points wide', () => {
+  test.use({ colorScheme: 'dark', viewport: { width: 320, height: 568 } });
+
+  test('list layout', async ({ page }) => {
+    await openApp(page, 'locale=zh-CN');
+    await openTab(page, '更多');
+    await pressControl(page, /^打印/);
+    await expect(page.getByTitle('打印预览')).toBeVisible();
+    await captureScreen(page, 'print-compact');
+  });
 });

@@ -49,7 +49,8 @@ interface PrintPaneProps {
 
 export function PrintPane({ header, source, options, onChangeScope }: PrintPaneProps): ReactNode {
   const { t } = useTranslation();
-  const [partIndex, setPartIndex] = useState(0);
+  const [chosenPartIndex, setPartIndex] = useState(0);
+  const partIndex = chosenPartIndex < source.parts.length ? chosenPartIndex : 0;
   const documentState = useDirectoryDocument(source, partIndex, options);
   const hasContacts = source.contactCount > 0;
   return (

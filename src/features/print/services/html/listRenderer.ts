@@ -14,6 +14,7 @@ const STYLE_SHEET = `
 table { width: 100%; margin-top: 12pt; border-spacing: 0; table-layout: fixed; }
 thead { break-inside: avoid; break-after: avoid; }
 tr { display: flex; padding: 4pt 0; border-bottom: 0.5pt solid ${LIGHT_COLORS.border}; break-inside: avoid; }
+tr:has(.portrait) { align-items: center; }
 tbody tr:first-child { break-before: avoid; }
 th, td { display: block; flex: 1 1 0; min-width: 0; padding-right: 8pt; font-weight: inherit; text-align: left; }
 tr > :first-child { flex-grow: 1.25; }
