@@ -15,7 +15,7 @@ export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps): Reac
   return (
     <Switch
       accessible
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}
