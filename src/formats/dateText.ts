@@ -3,7 +3,7 @@ import { isValidBirthday, serializeBirthday } from '../domain/birthday';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The stored form of a date under each order, or null where that order gives no date. */
-export type DateReadings = Record<DateOrder, string | null>;
+type DateReadings = Record<DateOrder, string | null>;
 
 /** vCard 3.0 has no date without a year. Apple writes this leap year in its place, and other apps follow. */
 export const OMITTED_YEAR = 1604;

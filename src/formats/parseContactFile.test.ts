@@ -18,6 +18,7 @@ test.each([
   ['a picture', encodeBytes('\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0\0\x10')],
   ['a web page', encodeUtf8('<html>\n<p>Name,Phone</p>')],
   ['other JSON', encodeUtf8('[{"name":"Ann"}]')],
+  ['a backup below a comment', encodeUtf8('// Work\n{"format":"abook","contacts":[{"notes":"","phones":[]}]}')],
   ['another zip archive', zipSync({ 'notes.txt': encodeUtf8('Hello') })],
 ])('rejects %s as an invalid backup', async (_, bytes) => {
   await expect(parseContactFile(bytes)).rejects.toMatchObject({ code: 'invalidBackup' });

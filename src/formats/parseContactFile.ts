@@ -1,5 +1,5 @@
-import type { JobOptions } from '../domain/jobs';
 import { AppError } from '../domain/errors';
+import type { JobOptions } from '../domain/jobs';
 import { assertFileByteCount } from '../domain/limits';
 import { readExternalAbook } from './abook/readAbook';
 import { decodeText, UnknownEncodingError } from './decodeText';
@@ -23,6 +23,7 @@ const INSPECTED_BYTE_COUNT = 4096;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const VCARD_START_PATTERN = /^[ \t]*BEGIN: ?VCARD\s*$/im;
 const STRUCTURED_TEXT_PATTERN = /^\s*(?:\{|\[\s*[[{"\d\]]|<|%PDF)/;
+const JSON_OBJECT_LINE_PATTERN = /^[ \t[]*\{\s*"[^"\n]*" ?:/m;
 const CONTROL_CHARACTER_PATTERN = /[\x01-\x08\x0e-\x19]/;
 
 /** Decodes the start of the file without failing. Its ASCII characters are right under any legacy encoding. */
@@ -35,7 +36,9 @@ function detectFormat(leadingText: string): FileFormat {
   if (STRUCTURED_TEXT_PATTERN.test(leadingText)) return 'abook';
   const cardIndex = leadingText.search(VCARD_START_PATTERN);
   // After a quote, the card is the text of a cell.
-  return cardIndex !== -1 && !leadingText.slice(0, cardIndex).includes('"') ? 'vcard' : 'csv';
+  if (cardIndex !== -1 && !leadingText.slice(0, cardIndex).includes('"')) return 'vcard';
+  // JSON below a comment or a code fence is a damaged backup, although its keys would pass for column headers.
+  return JSON_OBJECT_LINE_PATTERN.test(leadingText) ? 'abook' : 'csv';
 }
 
 /** Returns false for a picture or another file that no choice of encoding would make readable. */

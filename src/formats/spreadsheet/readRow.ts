@@ -8,10 +8,12 @@ import { addFullName } from '../fullName';
 import type { ReportWarning } from '../importResult';
 import { isRoundedNumber, splitList, unwrapCell } from './cellValues';
 import { GOOGLE_LIST_SEPARATOR } from './csvConventions';
-import { addEmails, addGroups, addPhones, type Cell } from './listCells';
+import { addEmails, addGroups, addPhones, type Cell } from './multiValueCells';
 import type { ColumnField } from './table';
 
 const NEGATIVE_ANSWER_PATTERN = /^(?:0|n|no|false|否|-)$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—/?]+|n\/?a|none|null|unknown|无|無|暂无)$/i;
+const FIELDS_WITH_PLACEHOLDER: readonly ColumnField[] = ['phones', 'emails', 'birthday', 'dates'];
 const LABEL_BY_GOOGLE_LABEL = new Map([
   ['Home Fax', 'faxHome'],
   ['Work Fax', 'faxWork'],
@@ -27,8 +29,14 @@ function parseLabel(text: string): string {
   return findStandardLabel(label) ?? LABEL_BY_GOOGLE_LABEL.get(label) ?? label;
 }
 
+/** People type "N/A" or a dash where there is no phone, e-mail or date. In a name or a note, such text is a value. */
+function hasValue(field: ColumnField, text = ''): boolean {
+  if (text === '' || field === 'ignored') return false;
+  return !(FIELDS_WITH_PLACEHOLDER.includes(field) && PLACEHOLDER_PATTERN.test(text));
+}
+
 function listCells(texts: readonly string[], columns: readonly Cell['column'][]): Cell[] {
-  const filledColumns = columns.filter((column) => texts[column.index] && column.field !== 'ignored');
+  const filledColumns = columns.filter((column) => hasValue(column.field, texts[column.index]));
   const labelByEntryKey = new Map<string | undefined, string>();
   for (const { field, entryKey, index } of filledColumns) {
     if (field === 'entryLabel') labelByEntryKey.set(entryKey, parseLabel(texts[index] ?? ''));

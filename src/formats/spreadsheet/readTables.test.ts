@@ -105,6 +105,7 @@ describe('phones and e-mails', () => {
     ['13,800,138,000', ['13800138000']],
     ['1.3800138001E+10', ['13800138001']],
     ['202.555.0100', ['2025550100']],
+    ['N/A', []],
   ])('reads the cell %s', async (cell, expectedPhones) => {
     const { phones } = await readFirstContact(buildColumn('Phone', [cell]));
 

@@ -7,7 +7,7 @@ import type { DateOrder } from '../dateText';
 import type { ImportResult, ImportWarning, ReportWarning } from '../importResult';
 import { looksLikePhoneOrEmail } from './cellValues';
 import { analyzeColumn } from './columnTraits';
-import type { Cell } from './listCells';
+import type { Cell } from './multiValueCells';
 import { readRow } from './readRow';
 import type { SheetRow, Table } from './table';
 

@@ -4,9 +4,9 @@ import { assertContactCount } from '../../domain/limits';
 import { addGroup, hasContactDetails } from '../contactValues';
 import type { ImportResult, ImportWarning } from '../importResult';
 import { completeContact, createCardDraft, type CardDraft } from './cardDraft';
-import { readDeferredProperties, readProperty } from './readProperty';
+import { getPropertyReader, readDeferredProperties } from './propertyReaders';
 import type { PropertyHeader } from './vcardHeader';
-import { forEachProperty } from './vcardProperties';
+import { forEachProperty, type ValueVisitor } from './vcardProperties';
 
 /** Calls `visitCard` with each card, complete or not, and returns the warnings in the order of the file. */
 async function forEachCard(
@@ -20,7 +20,7 @@ async function forEachCard(
   const outerCards: CardDraft[] = [];
   let card: CardDraft | undefined;
   let cardCount = 0;
-  let previousName = '';
+  let isAgentCardNext = false;
 
   function endCard(): void {
     if (!card) return;
@@ -37,32 +37,38 @@ async function forEachCard(
   }
 
   function beginCard(): void {
-    if (card && previousName === 'AGENT') outerCards.push(card);
-    else endTruncatedCards();
+    if (card && isAgentCardNext) outerCards.push(card);
+    else if (card) endTruncatedCards();
+    isAgentCardNext = false;
     cardCount += 1;
     assertContactCount(cardCount);
     const position = cardCount;
     card = createCardDraft((code, value) => warnings.push({ code, unit: 'contact', position, value }));
   }
 
-  function visitProperty(header: PropertyHeader, value: string): void {
-    if (header.name === 'BEGIN') {
-      beginCard();
-    } else if (header.name === 'END') {
-      endCard();
-      // Files without a final line break give `END:VCARDBEGIN:VCARD` when they are concatenated.
-      if (value.endsWith('BEGIN:VCARD')) beginCard();
-    } else if (card && value !== '') {
-      if (header.group || card.deferredProperties.length > 0) card.deferredProperties.push({ header, value });
-      else readProperty(card, value, header);
-    }
-    previousName = header.name;
+  function visitEnd(value: string): void {
+    endCard();
+    // Files without a final line break give `END:VCARDBEGIN:VCARD` when they are concatenated.
+    if (value.endsWith('BEGIN:VCARD')) beginCard();
+  }
+
+  function createValueVisitor(header: PropertyHeader): ValueVisitor {
+    const { name, group } = header;
+    if (name === 'BEGIN') return beginCard;
+    if (name === 'END') return visitEnd;
+    const readValue = getPropertyReader(header);
+    return (value) => {
+      if (!card) return;
+      if (value === '') isAgentCardNext = name === 'AGENT';
+      else if (group || card.deferredProperties.length > 0) card.deferredProperties.push({ header, value });
+      else readValue(card, value, header);
+    };
   }
 
   await forEachProperty(
     bytes,
     encoding,
-    { visitProperty, reportWarning: (code, value) => card?.reportWarning(code, value) },
+    { createValueVisitor, reportWarning: (code, value) => card?.reportWarning(code, value) },
     options,
   );
   endTruncatedCards();

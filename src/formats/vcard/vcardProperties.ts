@@ -14,23 +14,31 @@ const HEADER = /[^:"\r\n]*(?:"[^"\r\n]*"[^:"\r\n]*){0,20}/;
 /** Captures the header, and then either an ASCII value, which needs no decoding, or any other value. */
 const LINE = `(?=[^\\r\\n])(?:(${HEADER.source}):(?:([ -~]*)$|(.*))|.*)`;
 
+/** `value` is decoded and trimmed, but still has its backslash escapes. */
+export type ValueVisitor = (value: string) => void;
+
 interface PropertyVisitor {
-  /** `value` is decoded and trimmed, but still has its backslash escapes. */
-  visitProperty: (header: PropertyHeader, value: string) => void;
+  /** Returns the function that receives each value under `header`. */
+  createValueVisitor: (header: PropertyHeader) => ValueVisitor;
   reportWarning: ReportWarning;
+}
+
+interface PreparedHeader {
+  header: PropertyHeader;
+  visitValue: ValueVisitor;
 }
 
 /** Visits each property of a vCard file. `encoding` applies to the values that declare no charset. */
 export async function forEachProperty(
   bytes: Uint8Array,
   encoding: string | undefined,
-  { visitProperty, reportWarning }: PropertyVisitor,
+  { createValueVisitor, reportWarning }: PropertyVisitor,
   { signal }: JobOptions = {},
 ): Promise<void> {
   const hasByteOrderMark = getBOMEncoding(bytes) !== null;
   const linePattern = new RegExp(LINE, 'gm');
-  // A file repeats a few headers thousands of times, so each is parsed once.
-  const headerByText = new Map<string, PropertyHeader>();
+  // A file repeats a few headers thousands of times, so each is prepared once.
+  const preparedByText = new Map<string, PreparedHeader>();
 
   function decodeBytes(byteText: string, charset: string | undefined): string {
     const text = decodeText(isomorphicEncode(byteText), charset ?? encoding);
@@ -46,23 +54,25 @@ export async function forEachProperty(
     return isQuotedPrintable ? decodeBytes(decodeQuotedPrintable(byteText), charset) : decodeLiteral(byteText, charset);
   }
 
-  function parseAndCacheHeader(text: string): PropertyHeader | null {
+  function prepareHeader(text: string): PreparedHeader | null {
     const header = parseHeader(text, decodeLiteral);
-    if (header && headerByText.size < MAX_CACHED_HEADER_COUNT) headerByText.set(text, header);
-    return header;
+    if (!header) return null;
+    const prepared = { header, visitValue: createValueVisitor(header) };
+    if (preparedByText.size < MAX_CACHED_HEADER_COUNT) preparedByText.set(text, prepared);
+    return prepared;
   }
 
   function visitChunk(chunk: string): void {
     for (let match = linePattern.exec(chunk); match; match = linePattern.exec(chunk)) {
       const headerText = match[1] ?? '';
       const asciiValue = match[2];
-      const header = headerByText.get(headerText) ?? parseAndCacheHeader(headerText);
-      if (!header) {
+      const prepared = preparedByText.get(headerText) ?? prepareHeader(headerText);
+      if (!prepared) {
         if (match[0].trim() !== '') reportWarning('unreadableValue', decodeLiteral(match[0]));
-      } else if (asciiValue !== undefined && !header.isQuotedPrintable) {
-        visitProperty(header, asciiValue.trim());
+      } else if (asciiValue !== undefined && !prepared.header.isQuotedPrintable) {
+        prepared.visitValue(asciiValue.trim());
       } else {
-        visitProperty(header, decodeValue(asciiValue ?? match[3] ?? '', header).trim());
+        prepared.visitValue(decodeValue(asciiValue ?? match[3] ?? '', prepared.header).trim());
       }
     }
   }

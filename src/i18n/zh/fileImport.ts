@@ -63,9 +63,9 @@ export const fileImport: Translation<typeof english> = {
     monthFirst: '月在前，日在后',
   },
   review: {
-    contacts: '联系人',
-    groups: '分组',
-    warnings: '提醒',
+    contacts_other: '联系人',
+    groups_other: '分组',
+    warnings_other: '警告',
     destination: '导入到哪里',
     newBook: '作为新通讯录',
     newBookHint: '其他通讯录保持不变。',
@@ -78,7 +78,7 @@ export const fileImport: Translation<typeof english> = {
     previewMerge: '预览合并',
     imported_other: '已将 {{count, number}} 位联系人导入“{{name}}”',
   },
-  warningCount_other: '{{count, number}} 条提醒',
+  warningCount_other: '{{count, number}} 条警告',
   positions: {
     row: '第 {{position, number}} 行',
     contact: '第 {{position, number}} 位联系人',

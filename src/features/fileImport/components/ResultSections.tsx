@@ -28,11 +28,14 @@ export function ResultStatistics({ result: { content, warnings } }: { result: Im
   return (
     <StatisticsCard
       statistics={[
-        { value: formatNumber(content.contacts.length), label: t('fileImport.review.contacts') },
-        { value: formatNumber(groupCount), label: t('fileImport.review.groups') },
+        {
+          value: formatNumber(content.contacts.length),
+          label: t('fileImport.review.contacts', { count: content.contacts.length }),
+        },
+        { value: formatNumber(groupCount), label: t('fileImport.review.groups', { count: groupCount }) },
         {
           value: formatNumber(warnings.length),
-          label: t('fileImport.review.warnings'),
+          label: t('fileImport.review.warnings', { count: warnings.length }),
           color: warnings.length > 0 ? 'warning' : undefined,
         },
       ]}

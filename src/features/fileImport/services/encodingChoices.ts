@@ -1,7 +1,7 @@
-import { decodeText } from '../../../formats/decodeText';
-import { decodeQuotedPrintable } from '../../../formats/vcard/vcardText';
 import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding.js';
 import { isAscii } from '../../../domain/text';
+import { decodeText } from '../../../formats/decodeText';
+import { decodeQuotedPrintable } from '../../../formats/vcard/vcardText';
 
 /** Each encoding on offer, with the language tags for which it is the usual one. */
 const ENCODINGS = [
@@ -24,9 +24,9 @@ const ENCODINGS = [
   { label: 'utf-16le' },
 ] as const;
 
-export type EncodingLabel = (typeof ENCODINGS)[number]['label'];
+type EncodingLabel = (typeof ENCODINGS)[number]['label'];
 
-export interface EncodingChoice {
+interface EncodingChoice {
   label: EncodingLabel;
   /** Lines of the file that differ between encodings, as this one reads them. */
   previewLines: string[];

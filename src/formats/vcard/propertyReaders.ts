@@ -12,6 +12,7 @@ import {
   readPhone,
   readPhoto,
 } from './structuredReaders';
+import type { PropertyHeader } from './vcardHeader';
 import { parseAppleLabel } from './vcardLabels';
 import { unescapeText } from './vcardText';
 
@@ -57,7 +58,7 @@ const readOtherProperty: PropertyReader = ({ contact, reportWarning }, value, { 
   else contact.customFields.push(entry);
 };
 
-const READERS: Record<string, PropertyReader> = {
+const READER_BY_NAME: Record<string, PropertyReader> = {
   VERSION: ignoreProperty,
   PRODID: ignoreProperty,
   REV: ignoreProperty,
@@ -103,12 +104,9 @@ const READERS: Record<string, PropertyReader> = {
   'X-ADDRESSBOOKSERVER-MEMBER': (card, value) => card.memberUids.push(parseUid(value)),
 };
 
-const READER_BY_NAME = new Map(Object.entries(READERS));
-
-export const readProperty: PropertyReader = (card, value, header) => {
-  const readValue = READER_BY_NAME.get(header.name) ?? readOtherProperty;
-  readValue(card, value, header);
-};
+export function getPropertyReader({ name }: PropertyHeader): PropertyReader {
+  return READER_BY_NAME[name] ?? readOtherProperty;
+}
 
 /** Reads `card.deferredProperties`, each with the X-ABLabel of its group as its label. */
 export function readDeferredProperties(card: CardDraft): void {
@@ -121,6 +119,7 @@ export function readDeferredProperties(card: CardDraft): void {
   }
   for (const { header, value } of card.deferredProperties) {
     if (header.name === 'X-ABLABEL') continue;
-    readProperty(card, value, { ...header, label: labelByGroup.get(header.group) ?? header.label });
+    const readValue = getPropertyReader(header);
+    readValue(card, value, { ...header, label: labelByGroup.get(header.group) ?? header.label });
   }
 }
