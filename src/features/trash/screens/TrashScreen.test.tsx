@@ -82,3 +82,17 @@ test('purges expired items on foreground', async () => {
 
   expect(await screen.findByText('Trash is empty')).toBeOnTheScreen();
 });
+
+test('purges expired items when the retention period is shortened', async () => {
+  await openTrash({ elapsedDayCount: 10 });
+  await pressControl('Back');
+  await pressControl(/^Settings/);
+
+  await pressControl(/^Keep in Trash for/);
+  await pressControl('7 days', 'radio');
+  await pressControl('Change');
+
+  await pressControl('Back');
+  await pressControl(/^Trash/);
+  expect(await screen.findByText('Trash is empty')).toBeOnTheScreen();
+});
