@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseBirthday } from '../domain/birthday';
-import { i18n } from '.';
+import { i18n, INTL_OPTIONS } from '.';
 
 const OPTIONS_BY_STYLE = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -19,7 +19,9 @@ const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 export function formatTimestamp(timestamp: number, style: keyof typeof OPTIONS_BY_STYLE): string {
   const cacheKey = `${i18n.language} ${style}`;
-  const formatter = formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(i18n.language, OPTIONS_BY_STYLE[style]);
+  const formatter =
+    formatterCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(i18n.language, { ...INTL_OPTIONS, ...OPTIONS_BY_STYLE[style] });
   formatterCache.set(cacheKey, formatter);
   return formatter.format(timestamp);
 }

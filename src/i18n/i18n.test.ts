@@ -3,7 +3,7 @@ import { AppError } from '../domain/errors';
 import { describeError } from './describeError';
 import { en } from './en';
 import { formatCalendarDate } from './formatDates';
-import { formatPhone } from './formatValues';
+import { formatNumber, formatPhone } from './formatValues';
 import { zh } from './zh';
 
 beforeEach(() => i18n.changeLanguage('en-US'));
@@ -43,6 +43,14 @@ test.each([
   ['*100#', '*100#'],
 ])('displays the phone %s as %s', (phone, expected) => {
   expect(formatPhone(phone)).toBe(expected);
+});
+
+test('formats all numbers of a language with one Intl.NumberFormat', async () => {
+  await i18n.changeLanguage('en-IN');
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+
+  expect([1000, 100_000].map(formatNumber)).toEqual(['1,000', '1,00,000']);
+  expect(constructorSpy).toHaveBeenCalledTimes(1);
 });
 
 test('inserts a name that looks like a placeholder literally', () => {

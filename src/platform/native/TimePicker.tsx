@@ -38,7 +38,12 @@ function AndroidTimePicker({
   const date = toPickerDate(value);
   const text = is24Hour
     ? value
-    : date.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit', hour12: true });
+    : date.toLocaleTimeString(languageTag, {
+        localeMatcher: 'lookup',
+        hour: 'numeric',
+        minute: '2-digit',
+        hour12: true,
+      });
 
   function openDialog(): void {
     DateTimePickerAndroid.open({
