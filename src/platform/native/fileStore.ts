@@ -1,11 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore } from '../storage';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-/** On a full disk, Android's `FileChannel.write` can store fewer bytes without throwing. */
+/** On a full disk, Android's `File.write` can store fewer bytes without throwing. */
 function assertByteCount(file: File, expectedByteCount: number): void {
   if (file.size !== expectedByteCount) {
     throw new Error(`ENOSPC: ${file.name} holds ${file.size} bytes, expected ${expectedByteCount}`);
@@ -23,10 +23,13 @@ export function createNativeFileStore(): FileStore {
       partialFile.moveSync(getFile(path), { overwrite: true });
     },
     async appendBytes(path, bytes) {
-      const file = getFile(path);
-      const expectedByteCount = file.size + bytes.length;
-      if (bytes.length > 0) file.write(bytes, { append: true });
-      assertByteCount(file, expectedByteCount);
+      // On a full disk a handle throws, whereas `File.write` with `append` raises an uncatchable NSException on iOS.
+      const handle = getFile(path).open(FileMode.Append);
+      try {
+        handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
     },
     async getByteCount(path) {
       const file = getFile(path);
