@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { seedBook } from '../../test/factories';
-import { createPresetDevice, renderApp } from '../../test/renderApp';
+import { createAppElement, createPresetDevice, renderApp } from '../../test/renderApp';
 import { pressControl } from '../../test/userActions';
 
 test('Retry opens the stored books after a failed start', async () => {
@@ -13,6 +13,20 @@ test('Retry opens the stored books after a failed start', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByRole('button', { name: /^Work/ })).toBeOnTheScreen();
+});
+
+test('opens the database once when the app is mounted twice in one process', async () => {
+  const device = await createPresetDevice();
+  const openSqlDatabase = jest.spyOn(device, 'openSqlDatabase');
+  const appElement = createAppElement(device);
+  render(appElement);
+  await screen.findAllByRole('heading');
+  screen.unmount();
+
+  render(appElement);
+  await screen.findAllByRole('heading');
+
+  expect(openSqlDatabase).toHaveBeenCalledTimes(1);
 });
 
 test('asks for an update when the database is from a newer version', async () => {

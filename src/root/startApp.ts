@@ -18,13 +18,20 @@ export interface AppRuntime {
   initialSettings: Settings;
 }
 
+/**
+ * Android mounts `App` again when it recreates the activity, while earlier jobs keep running. A second context would
+ * roll back their transactions on the shared connection, and sweep their files.
+ */
+const servicesByAdapters = new WeakMap<PlatformAdapters, AppServices>();
+
 /** Prepares what the first screen needs. The fonts and the language come first, because the error screen needs them too. */
 export async function startApp(adapters: PlatformAdapters): Promise<AppRuntime> {
   const locale = adapters.system.getLocale();
   await i18n.changeLanguage(resolveLanguageTag('system', locale));
   await loadFonts(FONT_ASSETS);
 
-  const services = await createServiceContext(adapters);
+  const services = servicesByAdapters.get(adapters) ?? (await createServiceContext(adapters));
+  servicesByAdapters.set(adapters, services);
   const [initialSettings, screenStore] = await Promise.all([
     readSettings(services.database),
     loadScreenStore(adapters.flags),

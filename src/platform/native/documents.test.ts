@@ -99,12 +99,22 @@ test('ignores a link that is not a file', async () => {
   expect(await openUrl('cardshelf://expo-development-client')).toEqual([]);
 });
 
-test('reports the file that launched the app to the first listener only', async () => {
+test('on iOS, reports the file that launched the app to the first listener only', async () => {
   jest.mocked(getInitialURL).mockResolvedValue('content://mail/Ann.vcf');
   const documents = createNativeDocuments(files);
 
   expect(await collectOpenedFiles(documents)).toMatchObject([{ name: 'Ann.vcf' }]);
   expect(await collectOpenedFiles(documents)).toEqual([]);
+});
+
+test('on Android, reports the file that launched a second activity in the same process', async () => {
+  Platform.OS = 'android';
+  const documents = createNativeDocuments(files);
+  await collectOpenedFiles(documents);
+
+  jest.mocked(getInitialURL).mockResolvedValue('content://mail/Ann.vcf');
+
+  expect(await collectOpenedFiles(documents)).toMatchObject([{ name: 'Ann.vcf' }]);
 });
 
 test('shares a stored file by its URI', async () => {

@@ -51,8 +51,8 @@ export function createNativeDocuments(files: FileStore): DocumentAdapter {
       }
       const subscription = addEventListener('url', ({ url }) => reportUrl(url));
       void getInitialURL().then((url) => {
-        // The launch URL stays the same for the life of the process.
-        if (!isSubscribed || isLaunchUrlHandled) return;
+        // The launch URL belongs to the process on iOS. On Android each new activity has its own, and subscribes again.
+        if (!isSubscribed || (isLaunchUrlHandled && Platform.OS === 'ios')) return;
         isLaunchUrlHandled = true;
         reportUrl(url);
       });
