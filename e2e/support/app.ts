@@ -8,6 +8,7 @@ const TRANSITION_DURATION_MS = 500;
 export async function openApp(page: Page, query = '') {
   // A development server would otherwise reload the page whenever a source file changes.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  page.on('pageerror', (error) => expect.soft(error, 'uncaught error in the app').toBeUndefined());
   await page.goto(`/?${query}`);
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 120_000 });
 }
