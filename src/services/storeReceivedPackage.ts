@@ -1,9 +1,10 @@
+import { deletePackageRow } from '../database/receivedPackages';
 import { findPackage, insertPackage } from '../database/transferPackages';
 import { normalizeBookName, type BookContent } from '../domain/book';
 import { listPhotoHashes } from '../domain/contact';
 import { throwIfCancelled, type JobOptions } from '../domain/jobs';
 import type { TransferPackage } from '../domain/transferPackage';
-import { discardBookDocument, writeBookDocument } from './bookDocuments';
+import { commitBookDocument, writeBookDocument } from './bookDocuments';
 import type { ServiceContext } from './context';
 import { storeIncomingPhotos } from './photos';
 import { toOutgoingContact } from './scopeContent';
@@ -32,14 +33,11 @@ export async function storeReceivedPackage(
     isUnread: true,
     createdAt: context.system.getCurrentTime(),
   };
-  try {
+  await commitBookDocument(context, path, async (transaction) => {
     throwIfCancelled(options.signal);
-    await context.database.runTransaction((transaction) =>
-      insertPackage(transaction, receivedPackage, listPhotoHashes(contacts)),
-    );
-  } catch (error) {
-    await discardBookDocument(context, path);
-    throw error;
-  }
+    // The sender chooses the id, so it can equal that of a sent package, whose row is only a history entry.
+    if (storedPackage) await deletePackageRow(transaction, storedPackage.id);
+    await insertPackage(transaction, receivedPackage, listPhotoHashes(contacts));
+  });
   return receivedPackage;
 }

@@ -112,7 +112,7 @@ export const transfer: Translation<typeof english> = {
     waitingMessage: '对方点按“验证码一致”后即开始传输。',
     progressTitle: '正在接收{{packageName}}',
     progressSubtitle: '来自 {{peerName}} • 请保持两部手机亮屏',
-    completed: '来自 {{peerName}} 的{{packageName}}已存入“已接收”。你的通讯录尚未改变。',
+    completed: '来自 {{peerName}} 的{{packageName}}已存入“已接收”，可以合并或另存。',
     viewContacts: '查看联系人',
     nothingSaved: '没有保存任何内容，你的通讯录没有改变。',
     receiveAgain: '返回接收',

@@ -2,8 +2,11 @@ import type { ContactScope } from '../../domain/book';
 import type { PackageRequest } from '../../domain/transferPackage';
 import type { Peer } from '../../protocol/bluetooth/discovery';
 
+export type TransferMode = 'send' | 'receive';
+
 export type TransferTabRoutes = {
-  Transfer: undefined;
+  /** `mode` defaults to `send`. */
+  Transfer: { mode: TransferMode } | undefined;
 };
 
 export type TransferFlowRoutes = {

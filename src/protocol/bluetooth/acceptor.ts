@@ -1,5 +1,5 @@
 import type { BleAdvertiser, BlePeripheral } from '../../platform/bluetooth';
-import { decodePacket, encodePacket, MAX_PACKET_SIZE, MIN_PACKET_SIZE, type Packet } from './packets';
+import { decodePacket, encodePacket, getReplyId, MAX_PACKET_SIZE, MIN_PACKET_SIZE, type Packet } from './packets';
 import { createReliableStream, type ReliableStream } from './reliableStream';
 
 export interface Acceptor {
@@ -24,7 +24,7 @@ export async function startAcceptor(
 
   function refusePacket({ connectionId }: Packet, type: 'busy' | 'close'): void {
     // The central repeats its packet when this answer is lost.
-    notifyPacket(encodePacket(connectionId, { type })).catch(() => undefined);
+    notifyPacket(encodePacket(getReplyId(connectionId), { type })).catch(() => undefined);
   }
 
   function acceptConnection(centralId: string, packet: Packet): void {
@@ -35,7 +35,7 @@ export async function startAcceptor(
     // A peripheral gets no disconnect event, so a new connection from the same central replaces its old one.
     openConnection?.stream.destroy();
     const stream = createReliableStream({
-      connectionId,
+      connectionId: getReplyId(connectionId),
       packetSize,
       writePacket: notifyPacket,
       onEnd() {
@@ -54,7 +54,7 @@ export async function startAcceptor(
     const isLatestConnection = packet.connectionId === latestConnectionId;
     if (isLatestConnection && openConnection?.centralId === centralId) openConnection.stream.handlePacket(packet);
     else if (!isLatestConnection && packet.type === 'connect') acceptConnection(centralId, packet);
-    else if (packet.type !== 'close') refusePacket(packet, 'close');
+    else if (!openConnection && packet.type !== 'close') refusePacket(packet, 'close');
   }
 
   advertiser = await blePeripheral.startAdvertising(advertisementId, handleWrite);

@@ -6,7 +6,7 @@ import { TransferError } from '../errors';
 import { createDataView } from '../support/bytes';
 import { createCondition } from '../support/condition';
 import { resolveDeviceId, type Peer } from './discovery';
-import { decodePacket, encodePacket } from './packets';
+import { decodePacket, encodePacket, getReplyId } from './packets';
 import { createReliableStream, type ReliableStream } from './reliableStream';
 
 /** Android often fails once or twice with GATT status 133. */
@@ -33,7 +33,7 @@ export function createConnector(bleCentral: BleCentral, crypto: CryptoProvider):
     const connection = await bleCentral.connect(deviceId, {
       onPacket(bytes) {
         const packet = decodePacket(bytes);
-        if (packet?.connectionId !== connectionId) return;
+        if (packet?.connectionId !== getReplyId(connectionId)) return;
         if (stream) return stream.handlePacket(packet);
         if (packet.type === 'ack' || packet.type === 'busy') answers.add(packet.type);
         condition.notify();

@@ -41,6 +41,11 @@ export function decodePacket(bytes: Uint8Array): Packet | null {
   return { type, connectionId: view.getUint16(1), value: view.getUint16(3), payload };
 }
 
+/** Returns the id on the peripheral's packets. It differs, so that an echo of one is never taken for the central's. */
+export function getReplyId(connectionId: number): number {
+  return connectionId ^ 0xffff;
+}
+
 /** Returns how far `sequenceNumber` is after `baseNumber`. An earlier number yields a distance beyond any window. */
 export function getSequenceDistance(baseNumber: number, sequenceNumber: number): number {
   return (sequenceNumber - baseNumber) & SEQUENCE_MASK;

@@ -21,6 +21,7 @@ export interface ReliableStream extends ByteStream {
 }
 
 interface ReliableStreamOptions {
+  /** The id on outgoing packets. */
   connectionId: number;
   packetSize: number;
   writePacket: (bytes: Uint8Array) => Promise<void>;

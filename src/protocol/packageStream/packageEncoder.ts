@@ -42,7 +42,7 @@ async function deflateDocument(content: BookContent, signal?: AbortSignal): Prom
 }
 
 /** Prefixes each entry with its length. Only the entry that is being read is held in memory. */
-export function createChunkSource(entries: readonly PackageEntry[]): ChunkSource {
+function createChunkSource(entries: readonly PackageEntry[]): ChunkSource {
   const endOffsets: number[] = [];
   let byteCount = 0;
   for (const entry of entries) {

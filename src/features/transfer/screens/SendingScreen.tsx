@@ -21,12 +21,14 @@ export function SendingScreen({ navigation, route }: ScreenProps<'Sending'>): Re
   const confirmStop = useStopConfirmation();
   const [flow] = useState(() => createSendFlow(services, request, peer, deviceName));
   const state = useStore(flow.store);
+  const hasEnded = state.stage === 'completed' || state.stage === 'failed';
+  const title = t(hasEnded ? 'common.tabs.Transfer' : 'transfer.sending.title');
 
   useEffect(() => {
     void flow.advance();
     return () => flow.cancel();
   }, [flow]);
-  useKeepAwake(state.stage !== 'completed' && state.stage !== 'failed');
+  useKeepAwake(!hasEnded);
   usePreventRemove(state.stage === 'transferring', async ({ data }) => {
     if (!(await confirmStop())) return;
     flow.cancel();
@@ -41,7 +43,7 @@ export function SendingScreen({ navigation, route }: ScreenProps<'Sending'>): Re
 
   return (
     <Screen
-      header={<StackHeader title={t('transfer.sending.title')} leading="close" onLeadingPress={closeScreen} />}
+      header={<StackHeader title={title} leading="close" onLeadingPress={closeScreen} />}
       footer={<SendingFooter flow={flow} state={state} onClose={closeScreen} />}
     >
       <SendingBody state={state} request={request} />

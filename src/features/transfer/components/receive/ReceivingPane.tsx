@@ -83,8 +83,10 @@ export function ReceivingPane({ flow, state }: ReceivingPaneProps): ReactNode {
   const { system } = useServices();
   const setTabBarHidden = useScreenState((screenState) => screenState.setTabBarHidden);
   const confirmStop = useStopConfirmation();
+  const hasEnded = state.stage === 'completed' || state.stage === 'failed';
+  const title = t(hasEnded ? 'common.tabs.Transfer' : 'transfer.receiving.title');
   const { run: closePane } = useAction(async () => {
-    if (state.stage === 'completed' || state.stage === 'failed') flow.dismissResult();
+    if (hasEnded) flow.dismissResult();
     else if (await confirmStop()) flow.cancel();
   });
 
@@ -98,7 +100,7 @@ export function ReceivingPane({ flow, state }: ReceivingPaneProps): ReactNode {
 
   return (
     <Screen
-      header={<StackHeader title={t('transfer.receiving.title')} leading="close" onLeadingPress={closePane} />}
+      header={<StackHeader title={title} leading="close" onLeadingPress={closePane} />}
       footer={<ReceivingFooter flow={flow} state={state} />}
     >
       <ReceivingBody state={state} />

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Peer } from '../../../../protocol/bluetooth/discovery';
-import { getStableTone } from '../../../../ui/Avatar';
 import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
@@ -63,7 +62,7 @@ export function PeerSection({ isDisabled, onSelect }: PeerSectionProps): ReactNo
           {peers.map((peer) => (
             <Row
               key={peer.advertisementId}
-              leading={<IconCircle name="smartphone" tone={getStableTone(peer.advertisementId)} />}
+              leading={<IconCircle name="smartphone" tone="success" />}
               title={formatPeerTag(peer.advertisementId)}
               subtitle={t(`transfer.peers.proximity.${peer.proximity}`)}
               hasChevron
