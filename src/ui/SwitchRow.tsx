@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { getRowLabel, ROW_LAYOUT, RowContent, type RowContentProps } from './RowContent';
 import { useColors } from './theme/theme';
+
+const PENDING_VALUE_TIMEOUT_MS = 1500;
 
 interface ToggleProps {
   label: string;
@@ -10,15 +12,32 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** Shows the requested value while it is being saved. `Switch` alone flicks back until `isOn` changes. */
 export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps): ReactNode {
   const colors = useColors();
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  const shownValue = pendingValue ?? isOn;
+  if (pendingValue === isOn) setPendingValue(null);
+
+  useEffect(() => {
+    if (pendingValue === null) return undefined;
+    const timer = setTimeout(() => setPendingValue(null), PENDING_VALUE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [pendingValue]);
+
+  function handleValueChange(value: boolean): void {
+    setPendingValue(value);
+    onChange(value);
+  }
+
   return (
     <Switch
       accessible
       accessibilityLabel={label}
-      value={isOn}
+      accessibilityState={{ checked: shownValue }}
+      value={shownValue}
       disabled={isDisabled}
-      onValueChange={onChange}
+      onValueChange={handleValueChange}
       trackColor={{ true: colors.switchTrack, false: colors.iconMuted }}
       thumbColor={colors.switchThumb}
     />
