@@ -24,6 +24,7 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
   const reportTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const stripPageYRef = useRef(0);
   const letterHeight = height / SECTION_TITLES.length;
   // A short strip, as in landscape, labels only every second or third position.
   const labelInterval = Math.ceil((TYPOGRAPHY.tab.fontSize + 1) / letterHeight);
@@ -40,8 +41,14 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
   }
 
   function handleTouch(event: GestureResponderEvent): void {
-    selectIndex(Math.floor(event.nativeEvent.locationY / letterHeight));
+    selectIndex(Math.floor((event.nativeEvent.pageY - stripPageYRef.current) / letterHeight));
     setIsDragging(true);
+  }
+
+  /** On Android, `locationY` of a later move is relative to whichever view is then under the finger. */
+  function handleTouchStart(event: GestureResponderEvent): void {
+    stripPageYRef.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    handleTouch(event);
   }
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
@@ -52,7 +59,8 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
     <View style={styles.track}>
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from the equivalent `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('contactList.sectionIndex')}
         aria-valuetext={SECTION_TITLES[selectedIndex]}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -60,7 +68,7 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
         onLayout={(event) => setHeight(event.nativeEvent.layout.height || MAX_HEIGHT)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleTouch}
+        onResponderGrant={handleTouchStart}
         onResponderMove={handleTouch}
         onResponderRelease={() => setIsDragging(false)}
         onResponderTerminate={() => setIsDragging(false)}

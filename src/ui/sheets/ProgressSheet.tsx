@@ -31,7 +31,7 @@ function ProgressSheet({ title, statusStore, onCancel }: ProgressSheetProps): Re
       <Text role="heading" variant="sheetTitle" align="center">
         {title}
       </Text>
-      <ActivityIndicator aria-label={title} size="large" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={title} size="large" color={colors.accent} />
       <Text variant="secondary" color="textSecondary" align="center">
         {completedCount < totalCount
           ? t('common.progress', { position: completedCount, total: totalCount })

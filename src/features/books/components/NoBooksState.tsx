@@ -50,7 +50,7 @@ export function NoBooksState({ onAddBook, onImportFile }: NoBooksStateProps): Re
   }
   return (
     <EmptyState picture={<ShelfMark />} title={t('books.importing.title')} message={t('books.importing.message')}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+      <ActivityIndicator accessible accessibilityLabel={t('common.loading')} size="large" color={colors.accent} />
     </EmptyState>
   );
 }

@@ -25,7 +25,7 @@ export function PagePreview({ documentQuery, photoProgress }: DirectoryDocumentS
         <HtmlPreview html={documentQuery.data.html} accessibilityLabel={t('print.preview')} />
       ) : (
         <View style={styles.status}>
-          <ActivityIndicator aria-label={t('print.preparing')} size="large" color={colors.accent} />
+          <ActivityIndicator accessible accessibilityLabel={t('print.preparing')} size="large" color={colors.accent} />
           <Text variant="secondary" color="textSecondary" align="center">
             {photoProgress ? t('print.preparingPhotos', photoProgress) : t('print.preparing')}
           </Text>

@@ -65,7 +65,12 @@ function BookSearch({ book }: { book: AddressBook }): ReactNode {
   );
   const resultsAccessory =
     status.kind === 'searching' ? (
-      <ActivityIndicator aria-label={t('search.searching')} color={colors.accent} style={styles.indicator} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('search.searching')}
+        color={colors.accent}
+        style={styles.indicator}
+      />
     ) : (
       <SelectButton selectionStore={selectionStore} />
     );
