@@ -7,7 +7,8 @@ const MIN_COLUMN_WIDTH = 130;
 /** Lays out its children in equal columns, which stack when large text leaves them too little room. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
+  // Yoga caches `flexBasis`, and would ignore a change of `fontScale`.
+  const columnStyle = [styles.column, { width: MIN_COLUMN_WIDTH * fontScale }];
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}

@@ -30,7 +30,8 @@ export function SegmentedControl<TValue extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* Android drops the `borderRadius` of a flattened view that gains a background later. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant={isSelected ? 'label' : 'chip'}
                 color={isSelected ? 'text' : 'textSecondary'}

@@ -29,7 +29,7 @@ export function StackHeader({
   const titleBar = (
     <View style={styles.titleBar}>
       {/* As wide as the actions, which centers the title. It gives that room back to a long title. */}
-      <View style={[styles.leading, { flexBasis: actionsWidth }]}>
+      <View style={[styles.leading, { width: actionsWidth }]}>
         {leading !== 'none' && (
           <IconButton
             icon={leading === 'back' ? 'arrow-back' : 'close'}
