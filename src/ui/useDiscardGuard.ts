@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSheets } from './sheets/useSheets';
 
 /**
@@ -12,6 +13,12 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const { askConfirmation } = useSheets();
   const isSavedRef = useRef(false);
+
+  // After a prevented iOS swipe, the stack would focus the input again, and the keyboard would cover the question.
+  useEffect(
+    () => navigation.setOptions({ keyboardHandlingEnabled: !hasUnsavedChanges }),
+    [navigation, hasUnsavedChanges],
+  );
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canLeave =
@@ -29,6 +36,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   return function leaveAfterSave() {
     isSavedRef.current = true;
+    Keyboard.dismiss();
     navigation.goBack();
   };
 }
