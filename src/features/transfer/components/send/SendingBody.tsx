@@ -16,23 +16,22 @@ const ICON_BY_WARNING = { largePackage: 'warning-amber', wifiOff: 'wifi-off' } a
 
 function CodeComparison({ offer, peerName, code, isCodeConfirmed }: SendState & { stage: 'offered' }): ReactNode {
   const { t } = useTranslation();
-  const details = (
-    <>
-      <CodePanel code={code} caption={t('transfer.code.caption')} />
-      <OfferStatistics offer={offer} />
-    </>
-  );
-  return isCodeConfirmed ? (
-    <WaitingView title={t('transfer.waitingFor', { peerName })} message={t('transfer.sending.waitingMessage')}>
-      {details}
-    </WaitingView>
-  ) : (
+  const codePanel = <CodePanel code={code} caption={t('transfer.code.caption')} />;
+  if (isCodeConfirmed) {
+    return (
+      <WaitingView title={t('transfer.waitingFor', { peerName })} message={t('transfer.sending.waitingMessage')}>
+        {codePanel}
+      </WaitingView>
+    );
+  }
+  // The code comes first, so that large text cannot push it out of view while its confirm button shows.
+  return (
     <EmptyState
-      picture="phonelink-lock"
+      picture={codePanel}
       title={t('transfer.sending.compareTitle')}
       message={t('transfer.sending.compareMessage', { peerName })}
     >
-      {details}
+      <OfferStatistics offer={offer} />
     </EmptyState>
   );
 }
