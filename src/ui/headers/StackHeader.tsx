@@ -7,6 +7,8 @@ import { Text } from '../Text';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../theme/metrics';
 import { HeaderFrame } from './HeaderFrame';
 
+const MIN_SIDE_WIDTH = 56;
+
 interface StackHeaderProps {
   title?: string;
   leading?: 'back' | 'close' | 'none';
@@ -29,7 +31,7 @@ export function StackHeader({
   const titleBar = (
     <View style={styles.titleBar}>
       {/* As wide as the actions, which centers the title. It gives that room back to a long title. */}
-      <View style={[styles.leading, { width: actionsWidth }]}>
+      <View style={[styles.leading, { maxWidth: Math.max(MIN_SIDE_WIDTH, actionsWidth) }]}>
         {leading !== 'none' && (
           <IconButton
             icon={leading === 'back' ? 'arrow-back' : 'close'}
@@ -62,10 +64,10 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   titleBar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  leading: { minWidth: 56, flexShrink: 1000, paddingLeft: 6 },
+  leading: { flexBasis: MIN_SIDE_WIDTH, flexGrow: 1000, paddingLeft: 6 },
   title: { flexGrow: 1, flexShrink: 1 },
   actions: {
-    minWidth: 56,
+    minWidth: MIN_SIDE_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
