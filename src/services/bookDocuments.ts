@@ -1,5 +1,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import type { Transaction } from '../database/database';
 import type { BookContent } from '../domain/book';
+import { AppError } from '../domain/errors';
 import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
 import { readAbook } from '../formats/abook/readAbook';
 import { serializeAbook } from '../formats/abook/writeAbook';
@@ -11,13 +13,21 @@ export interface StoredDocument {
   byteCount: number;
 }
 
-/** Reads the document of a snapshot or a received package. */
+function decodeDocument(bytes: Uint8Array): string {
+  try {
+    return utf8toString(bytes);
+  } catch (error) {
+    throw new AppError('invalidBackup', 'The document is not valid UTF-8', { cause: error });
+  }
+}
+
+/** Reads the document of a snapshot or a received package. A damaged one rejects with `invalidBackup`. */
 export async function readBookDocument(
   context: ServiceContext,
   path: string,
   options?: JobOptions,
 ): Promise<BookContent> {
-  const { content } = await readAbook(utf8toString(await context.files.readBytes(path)), options);
+  const { content } = await readAbook(decodeDocument(await context.files.readBytes(path)), options);
   return content;
 }
 
@@ -47,6 +57,25 @@ export async function writeBookDocument(
     await discardBookDocument(context, path);
     throw error;
   }
+}
+
+/**
+ * Runs `work`, which inserts the row that refers to the new document at `path`, and discards the document if `work`
+ * fails. After a failed COMMIT it is left to the sweep, because SQLite may yet recover the transaction from its log.
+ */
+export function commitBookDocument(
+  context: ServiceContext,
+  path: string,
+  work: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    try {
+      await work(transaction);
+    } catch (error) {
+      await discardBookDocument(context, path);
+      throw error;
+    }
+  });
 }
 
 /** Deletes a document that no row refers to. A failure is ignored, because the next sweep deletes the file. */

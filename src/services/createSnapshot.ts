@@ -6,7 +6,7 @@ import { listPhotoHashes } from '../domain/contact';
 import { AppError } from '../domain/errors';
 import { JobCancelledError, type JobOptions } from '../domain/jobs';
 import type { Snapshot, SnapshotReason } from '../domain/snapshot';
-import { discardBookDocument, writeBookDocument } from './bookDocuments';
+import { commitBookDocument, writeBookDocument } from './bookDocuments';
 import type { ServiceContext } from './context';
 
 export interface SnapshotRequest extends JobOptions {
@@ -49,17 +49,12 @@ export async function commitWithSnapshot(
 ): Promise<Snapshot> {
   const snapshot = await writeSnapshotFile(context, request);
   const photoHashes = listPhotoHashes(request.content.contacts);
-  try {
-    await context.database.runTransaction(async (transaction) => {
-      await assertBookRevision(transaction, snapshot.bookId, snapshot.bookRevision);
-      await insertSnapshot(transaction, snapshot, photoHashes);
-      await applyChange(transaction, snapshot);
-    });
-    return snapshot;
-  } catch (error) {
-    await discardBookDocument(context, snapshot.filePath);
-    throw error;
-  }
+  await commitBookDocument(context, snapshot.filePath, async (transaction) => {
+    await assertBookRevision(transaction, snapshot.bookId, snapshot.bookRevision);
+    await insertSnapshot(transaction, snapshot, photoHashes);
+    await applyChange(transaction, snapshot);
+  });
+  return snapshot;
 }
 
 export function createSnapshot(context: ServiceContext, request: SnapshotRequest): Promise<Snapshot> {
