@@ -11,6 +11,7 @@ import type { Snapshot } from '../domain/snapshot';
 import type { ServiceContext } from './context';
 import { createContactRecord } from './createBook';
 import { commitWithSnapshot, type SnapshotRequest } from './createSnapshot';
+import { substituteOriginalPhotos } from './originalPhotos';
 import { storeIncomingPhotos } from './photos';
 import { readBookContent, type ScopeContent } from './scopeContent';
 
@@ -34,8 +35,9 @@ export async function planBookMerge(
   options?: JobOptions,
 ): Promise<BookMergePlan> {
   assertContactCount(content.contacts.length);
-  const incomingContacts = await storeIncomingPhotos(context, content.contacts, options);
+  const storedContacts = await storeIncomingPhotos(context, content.contacts, options);
   const target = await readBookContent(context, bookId, options);
+  const incomingContacts = await substituteOriginalPhotos(context, target.contacts, storedContacts, options);
   const plan = await planMerge(target.contacts, incomingContacts, options);
   assertContactCount(target.contacts.length + plan.additions.length);
   const groupKeys = new Set(target.groups.map(getGroupNameKey));
@@ -54,6 +56,8 @@ export async function applyMergePlan(
   { keepBothIds, ...options }: MergeOptions = {},
 ): Promise<Snapshot | null> {
   if (!hasMergeChanges(plan)) return null;
+  const keepBothCount = plan.updates.filter(({ merged }) => keepBothIds?.has(merged.id)).length;
+  assertContactCount(plan.target.contacts.length + plan.additions.length + keepBothCount);
   const addedRecords = await mapWithYield(plan.additions, (contact) => createContactRecord(context, contact));
   const updatedRecords = await mapWithYield(plan.updates, ({ incoming, merged }) =>
     keepBothIds?.has(merged.id) ? createContactRecord(context, incoming) : merged,

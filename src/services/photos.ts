@@ -5,16 +5,22 @@ import { OUTGOING_PHOTO_MAX_DIMENSION } from '../domain/limits';
 import type { ServiceContext } from './context';
 import { getPhotoPath } from './filePaths';
 
-async function hasPhoto(context: ServiceContext, photoHash: string): Promise<boolean> {
+/** Keeps the sweep from deleting the photo, and returns the byte count of its file, or null without one. */
+function retainPhoto(context: ServiceContext, photoHash: string): Promise<number | null> {
   const path = getPhotoPath(photoHash);
   context.retainedPaths.add(path);
-  return (await context.files.getByteCount(path)) !== null;
+  return context.files.getByteCount(path);
 }
 
-/** Stores `bytes` under their content hash, and returns that hash. */
+export async function computePhotoHash({ crypto }: ServiceContext, bytes: Uint8Array): Promise<string> {
+  return toHex(await crypto.digestSha256(bytes));
+}
+
+/** Stores `bytes` under their content hash, and returns that hash. A truncated file is replaced. */
 export async function storePhoto(context: ServiceContext, bytes: Uint8Array): Promise<string> {
-  const photoHash = toHex(await context.crypto.digestSha256(bytes));
-  if (!(await hasPhoto(context, photoHash))) await context.files.writeBytes(getPhotoPath(photoHash), bytes);
+  const photoHash = await computePhotoHash(context, bytes);
+  const storedByteCount = await retainPhoto(context, photoHash);
+  if (storedByteCount !== bytes.length) await context.files.writeBytes(getPhotoPath(photoHash), bytes);
   return photoHash;
 }
 
@@ -23,7 +29,7 @@ async function storeContactPhoto(
   { photoBytes, ...contact }: PortableContact,
 ): Promise<PortableContact> {
   if (photoBytes?.length) return { ...contact, photoHash: await storePhoto(context, photoBytes) };
-  if (contact.photoHash && (await hasPhoto(context, contact.photoHash))) return contact;
+  if (contact.photoHash && (await retainPhoto(context, contact.photoHash)) !== null) return contact;
   return { ...contact, photoHash: null };
 }
 

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../../dev/fakes/nodeDevice';
 import { seedBook } from '../../test/factories';
-import { saveContacts } from './contacts';
+import { saveContacts, trashContacts } from './contacts';
 import { createServiceContext } from './context';
 import { createSnapshot } from './createSnapshot';
 import { createTemporaryPath, getPhotoPath } from './filePaths';
@@ -38,4 +38,14 @@ test('keeps a photo that only a snapshot refers to', async () => {
   await sweepFiles(await createServiceContext(device));
 
   expect(device.files.listAllPaths()).toEqual([getPhotoPath(book.contacts[0].photoHash), snapshot.filePath]);
+});
+
+test('keeps the photo of a contact in Trash', async () => {
+  const device = await createFakeDevice();
+  const [contact] = (await seedBook(device, { contacts: [{ firstName: 'Ann', photoBytes: BYTES }] })).contacts;
+  await trashContacts(device, [contact.id]);
+
+  await sweepFiles(await createServiceContext(device));
+
+  expect(device.files.listAllPaths()).toEqual([getPhotoPath(contact.photoHash)]);
 });
