@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createContactData, type Contact } from '../../../domain/contact';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/navigation';
+import { showTab, useAppNavigation, type ScreenProps } from '../../../navigation/navigation';
 import { createContactRecord } from '../../../services/createBook';
 import { useContact } from '../../../store/contacts';
 import { useServices } from '../../../store/services';
@@ -15,6 +15,7 @@ import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { useAction } from '../../../ui/useAction';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard';
 import { ContactFormFields } from '../components/editor/ContactFormFields';
+import { MissingContactState } from '../components/MissingContactState';
 import { createContactSchema, toContactRecord, toFormValues, type ContactFormValues } from '../services/contactForm';
 import { saveEditedContact } from '../services/saveEditedContact';
 
@@ -71,13 +72,17 @@ function ContactEditor({
 
 function StoredContactEditor({ bookId, contactId }: { bookId: string; contactId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const contactQuery = useContact(contactId);
   // Once the contact is loaded the form stays, whatever a later read returns.
-  if (contactQuery.data !== undefined)
-    return <ContactEditor title={t('editor.editTitle')} bookId={bookId} contact={contactQuery.data} />;
+  const [contact, setContact] = useState<Contact>();
+  if (!contact && contactQuery.data) setContact(contactQuery.data);
+  if (contact) return <ContactEditor title={t('editor.editTitle')} bookId={bookId} contact={contact} />;
   return (
     <Screen header={<StackHeader leading="close" title={t('editor.editTitle')} />}>
-      <QueryView query={contactQuery}>{() => null}</QueryView>
+      <QueryView query={contactQuery}>
+        {() => <MissingContactState onOpenTrash={() => showTab(navigation, 'More', { screen: 'Trash' })} />}
+      </QueryView>
     </Screen>
   );
 }

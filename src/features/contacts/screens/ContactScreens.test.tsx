@@ -190,3 +190,21 @@ describe('editor', () => {
     expect(await screen.findByRole('heading', { name: 'Ann' })).toBeOnTheScreen();
   });
 });
+
+test('the editor stays open when a sync deletes its contact, and Save brings the contact back', async () => {
+  const device = await createPresetDevice();
+  device.deviceContacts.access = 'full';
+  device.deviceContacts.addCard({ firstName: 'Ann' });
+  await renderApp(device);
+  await pressControl(/^Local/);
+  await pressControl(/^Ann/);
+  await pressControl('Edit');
+  await fillField('Last name', 'Lee');
+  device.deviceContacts.cards.clear();
+  await performAndFlush(device.system.enterForeground);
+  await screen.findByText('This contact is gone', { includeHiddenElements: true });
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Ann Lee' })).toBeOnTheScreen();
+});

@@ -1,18 +1,49 @@
+import { prepareContacts } from '../../../database/contactBatches';
 import { readContacts } from '../../../database/contactReads';
-import type { ContactRecord } from '../../../domain/contact';
-import { saveContacts } from '../../../services/contacts';
+import { writeContacts } from '../../../database/contactWrites';
+import { LIST_FIELD_NAMES, type ContactRecord } from '../../../domain/contact';
+import { applyEntryChanges } from '../../../domain/deviceSync/entryChanges';
 import type { ServiceContext } from '../../../services/context';
 
-/** Saves only the fields in which `edited` differs from `original`, so that a sync during the edit is not undone. */
-export async function saveEditedContact(
-  context: ServiceContext,
+function pickChangedFields(original: ContactRecord, edited: ContactRecord): Partial<ContactRecord> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(original[fieldName as keyof ContactRecord]),
+    ),
+  );
+}
+
+function applyGroupChanges(currentNames: string[], originalNames: string[], editedNames: string[]): string[] {
+  const removedNames = originalNames.filter((name) => !editedNames.includes(name));
+  const addedNames = editedNames.filter((name) => !originalNames.includes(name));
+  return [...currentNames.filter((name) => !removedNames.includes(name)), ...addedNames];
+}
+
+/** Repeats in `current` the edits that turned `original` into `edited`, entry by entry in lists. */
+function applyEdits(current: ContactRecord, original: ContactRecord, edited: ContactRecord): ContactRecord {
+  const changes = pickChangedFields(original, edited);
+  for (const name of LIST_FIELD_NAMES) {
+    if (changes[name]) changes[name] = applyEntryChanges(current[name], original[name], edited[name]);
+  }
+  if (changes.addresses) changes.addresses = applyEntryChanges(current.addresses, original.addresses, edited.addresses);
+  if (changes.groups) changes.groups = applyGroupChanges(current.groups, original.groups, edited.groups);
+  return { ...current, ...changes };
+}
+
+/**
+ * Saves only what the user changed, so that a sync during the edit is not undone. A stored contact stays in its book
+ * and leaves Trash. One that is not stored is added to `bookId`.
+ */
+export function saveEditedContact(
+  { database, system }: ServiceContext,
   bookId: string,
   original: ContactRecord,
   edited: ContactRecord,
 ): Promise<void> {
-  const [current = original] = await readContacts(context.database, [original.id]);
-  const changedFields = Object.entries(edited).filter(
-    ([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(original[fieldName as keyof ContactRecord]),
-  );
-  await saveContacts(context, bookId, [{ ...current, ...Object.fromEntries(changedFields) }]);
+  // The read is part of the transaction, so that no sync commits between it and the write.
+  return database.runTransaction(async (transaction) => {
+    const [stored] = await readContacts(transaction, [original.id]);
+    const contacts = await prepareContacts([stored ? applyEdits(stored, original, edited) : edited]);
+    await writeContacts(transaction, stored?.bookId ?? bookId, contacts, system.getCurrentTime());
+  });
 }

@@ -8,9 +8,7 @@ import { useAppNavigation } from '../../../../navigation/navigation';
 import { setFavorite } from '../../../../services/contacts';
 import { useContact } from '../../../../store/contacts';
 import { useServices } from '../../../../store/services';
-import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
-import { EmptyState } from '../../../../ui/EmptyState';
 import { StackHeader } from '../../../../ui/headers/StackHeader';
 import { Icon } from '../../../../ui/Icon';
 import { IconButton } from '../../../../ui/IconButton';
@@ -19,6 +17,7 @@ import { Row } from '../../../../ui/Row';
 import { Screen, ScrollBody } from '../../../../ui/Screen';
 import { TextButton } from '../../../../ui/TextButton';
 import { useAction } from '../../../../ui/useAction';
+import { MissingContactState } from '../MissingContactState';
 import { ContactFieldCards } from './ContactFieldCards';
 import { ContactSummaryCard } from './ContactSummaryCard';
 
@@ -81,17 +80,7 @@ export function ContactDetailPane({ contactId, leading, onDeleted }: ContactDeta
               </Card>
             </ScrollBody>
           ) : (
-            <EmptyState
-              picture="person-off"
-              title={t('contacts.detail.missingTitle')}
-              message={t('contacts.detail.missingMessage')}
-            >
-              <Button
-                variant="tonal"
-                label={t('contacts.detail.openTrash')}
-                onPress={() => navigation.navigate('Trash')}
-              />
-            </EmptyState>
+            <MissingContactState onOpenTrash={() => navigation.navigate('Trash')} />
           )
         }
       </QueryView>
