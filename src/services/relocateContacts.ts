@@ -1,11 +1,13 @@
 import { assertBookRevision, getBook, recordBookChange } from '../database/books';
 import { prepareContacts } from '../database/contactBatches';
+import { listScopeContactIds } from '../database/contactLists';
 import { markContactsDeleted, writeContacts } from '../database/contactWrites';
 import type { Transaction } from '../database/database';
 import { listGroups, markGroupsDeleted } from '../database/groups';
 import { purgeTrashIds } from '../database/trash';
 import type { ContactScope } from '../domain/book';
 import { mapWithYield, type JobOptions } from '../domain/jobs';
+import { assertContactCount } from '../domain/limits';
 import type { ServiceContext } from './context';
 import { createContactRecord } from './createBook';
 import { readScopeContent } from './scopeContent';
@@ -31,6 +33,8 @@ export async function relocateContacts(
   options?: JobOptions,
 ): Promise<Relocation> {
   const { database, system } = context;
+  const targetBook = await getBook(database, targetBookId);
+  assertContactCount(targetBook.contactCount + (await listScopeContactIds(database, scope)).length);
   const { book: sourceBook, contacts } = await readScopeContent(context, scope, options);
   const records =
     mode === 'move' ? contacts : await mapWithYield(contacts, (contact) => createContactRecord(context, contact));

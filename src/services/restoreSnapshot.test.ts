@@ -152,3 +152,19 @@ describe('a snapshot of a deleted book', () => {
     expect(await listTrashedContacts(device, book.id)).toMatchObject([{ id: bo.id }]);
   });
 });
+
+test('restores a full book whose Trash holds an edited contact', async () => {
+  const { device, book, snapshot, contact } = await createSnapshottedBook();
+  await saveContacts(device, book.id, [{ ...contact, notes: 'Edited' }]);
+  await trashContacts(device, [contact.id]);
+  await addContact(device, book.id, { firstName: 'Bo' });
+  // The trigger lowers the limit to one contact.
+  await device.database.runTransaction((transaction) =>
+    transaction.executeScript(`CREATE TRIGGER contact_limit AFTER UPDATE ON books WHEN new.contact_count > 1
+      BEGIN SELECT RAISE(ABORT, 'contact_count exceeds 1'); END`),
+  );
+
+  await restoreSnapshot(device, snapshot);
+
+  expect(await listStoredNames(device, book.id)).toEqual(['Ann']);
+});

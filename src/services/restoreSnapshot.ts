@@ -80,15 +80,17 @@ export async function restoreSnapshot(
   const restored = await readSnapshotRecords(context, snapshot, options);
   const recordById = new Map(restored.contacts.map((record) => [record.id, record]));
   const trashCopies = await copyEditedTrashContacts(context, bookId, recordById);
-  const removedContacts = current?.contacts.filter((contact) => !recordById.has(contact.id)) ?? [];
-  const trashedIds = [...trashCopies, ...removedContacts].map((contact) => contact.id);
+  const trashCopyIds = trashCopies.map((contact) => contact.id);
+  const removedIds = current?.contacts.map((contact) => contact.id).filter((id) => !recordById.has(id)) ?? [];
   const preparedCopies = await prepareContacts(trashCopies);
   const preparedContacts = await prepareContacts(restored.contacts, options);
 
   async function replaceContent(transaction: Transaction): Promise<void> {
     const time = system.getCurrentTime();
+    // The removals come first, so that the book is within its limit at every step.
+    await markContactsDeleted(transaction, removedIds, time);
     await writeContacts(transaction, bookId, preparedCopies, time);
-    await markContactsDeleted(transaction, trashedIds, time);
+    await markContactsDeleted(transaction, trashCopyIds, time);
     await markOtherGroupsDeleted(transaction, bookId, [...restored.groups, ...preparedContacts.groupNames], time);
     await insertMissingGroups(transaction, bookId, restored.groups);
     await writeContacts(transaction, bookId, preparedContacts, time);
