@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, type within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, type within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 type Queries = ReturnType<typeof within>;
+type Element = ReturnType<Queries['getByRole']>;
 
 /** Runs `action`, then lets the work that it started finish and render. */
 export async function performAndFlush(action: () => unknown) {
@@ -10,9 +12,23 @@ export async function performAndFlush(action: () => unknown) {
   });
 }
 
-/** Waits for an enabled control and presses it. A string matches the whole accessible name. */
+function hasAbsorbingAncestor({ parent }: Element): boolean {
+  if (!parent) return false;
+  return StyleSheet.flatten(parent.props.style)?.pointerEvents === 'box-only' || hasAbsorbingAncestor(parent);
+}
+
+/** Waits for a control that is enabled and that no `DoubleTapGuard` covers. */
+export async function findPressableControl(name: string | RegExp, role = 'button', queries: Queries = screen) {
+  const filter = { name, disabled: false };
+  const control = await queries.findByRole(role, filter);
+  if (!hasAbsorbingAncestor(control)) return control;
+  await waitFor(() => expect(hasAbsorbingAncestor(queries.getByRole(role, filter))).toBe(false));
+  return queries.getByRole(role, filter);
+}
+
+/** Waits for a control and presses it. A string matches the whole accessible name. */
 export async function pressControl(name: string | RegExp, role = 'button', queries: Queries = screen) {
-  const control = await queries.findByRole(role, { name, disabled: false });
+  const control = await findPressableControl(name, role, queries);
   await performAndFlush(() => void fireEvent.press(control));
 }
 

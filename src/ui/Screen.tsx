@@ -1,7 +1,9 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { READABLE_COLUMN, SPACING } from './theme/metrics';
 import { createStyleHook } from './theme/theme';
 
@@ -10,7 +12,7 @@ const FooterHeightContext = createContext(0);
 
 interface ScreenProps {
   header: ReactNode;
-  /** The main buttons. They stay above the keyboard. */
+  /** The main buttons. Outside the tabs, they stay above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -19,6 +21,8 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // In a tab, a footer that followed the keyboard would float one tab bar height above it.
+  const isInsideTab = use(BottomTabBarHeightContext) !== undefined;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
@@ -28,12 +32,16 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
       </View>
       {footer && (
         <KeyboardStickyView
+          enabled={!isInsideTab}
           offset={{ opened: insets.bottom }}
           style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}
         >
-          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+          <DoubleTapGuard
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footerContent}
+          >
             {footer}
-          </View>
+          </DoubleTapGuard>
         </KeyboardStickyView>
       )}
     </View>

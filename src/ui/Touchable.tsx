@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type Role, type StyleProp, type ViewStyle } from 'react-native';
+import { use, type ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { PressListenerContext } from './DoubleTapGuard';
 import { createStyleHook } from './theme/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -11,9 +19,16 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control. It requires a role and a label, and shows that it is pressed. */
-export function Touchable({ feedback = 'fade', style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ feedback = 'fade', style, onPress, ...props }: TouchableProps): ReactNode {
   const styles = useStyles();
-  return <Pressable {...props} style={({ pressed }) => [style, pressed && styles[feedback]]} />;
+  const reportPress = use(PressListenerContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    reportPress?.();
+    onPress?.(event);
+  }
+
+  return <Pressable {...props} onPress={handlePress} style={({ pressed }) => [style, pressed && styles[feedback]]} />;
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { describeError } from '../../i18n/describeError';
 import { TextField } from '../fields/TextField';
 import { useAction } from '../useAction';
@@ -26,13 +26,17 @@ export function PromptSheet({
 }: TextPrompt & { onClose: (text?: string) => void }): ReactNode {
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
+  // The return key still reaches the field while the sheet closes.
+  const isSubmittedRef = useRef(false);
 
   const submit = useAction(async () => {
+    if (isSubmittedRef.current) return;
     const trimmedText = text.trim();
     const validationMessage = validate?.(trimmedText);
     if (validationMessage) return setErrorMessage(validationMessage);
     try {
       await onSubmit?.(trimmedText);
+      isSubmittedRef.current = true;
       onClose(trimmedText);
     } catch (error) {
       setErrorMessage(describeError(error));

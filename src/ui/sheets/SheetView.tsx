@@ -8,6 +8,7 @@ import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { RADIUS, READABLE_COLUMN, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import type { SheetEntry } from './sheetStore';
@@ -58,6 +59,7 @@ export function SheetView({ entry, isTop }: { entry: SheetEntry; isTop: boolean 
   return (
     <View
       aria-hidden={!isTop}
+      collapsable={false}
       onAccessibilityEscape={isDismissible ? dismiss : undefined}
       style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
     >
@@ -83,7 +85,9 @@ export function SheetView({ entry, isTop }: { entry: SheetEntry; isTop: boolean 
           <View style={styles.fullContent}>{content}</View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>{content}</View>
+            <DoubleTapGuard style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              {content}
+            </DoubleTapGuard>
           </BottomSheetScrollView>
         )}
       </BottomSheet>

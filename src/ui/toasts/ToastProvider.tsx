@@ -29,7 +29,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       setToast({ message, isError: true });
     }
     const showToast: Toasts['showToast'] = (message, { undo } = {}) => {
+      let hasUndoStarted = false;
       function handleUndo(): void {
+        if (hasUndoStarted) return;
+        hasUndoStarted = true;
         dismissToast();
         undo?.().catch((error: unknown) => showErrorToast(describeError(error)));
       }

@@ -7,7 +7,14 @@ import {
   type ContactValues,
 } from '../../../../test/factories';
 import { createPresetDevice, renderApp, restartApp } from '../../../../test/renderApp';
-import { longPressControl, openTab, performAndFlush, pressControl, toggleSwitch } from '../../../../test/userActions';
+import {
+  findPressableControl,
+  longPressControl,
+  openTab,
+  performAndFlush,
+  pressControl,
+  toggleSwitch,
+} from '../../../../test/userActions';
 
 const SAM_CONTACTS = [
   { firstName: 'Sam', lastName: 'Rivera', company: 'Oak & Iron', notes: 'Tenor', phone: '+12025550151' },
@@ -105,7 +112,7 @@ test('does not change a member that is left out', async () => {
 test('ignores a tap on Merge just after the next cluster appears', async () => {
   const { device, book } = await openDuplicates([...ANN_COPIES, ...SAM_CONTACTS]);
   await pressControl(/^Ann/);
-  await screen.findByRole('button', { name: 'Merge', disabled: false });
+  await findPressableControl('Merge');
 
   jest.useFakeTimers();
   for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {

@@ -1,6 +1,6 @@
 import { createFakeDevice } from '../../../../dev/fakes/nodeDevice';
 import { listTemplates } from '../../../database/templates';
-import { duplicateTemplate, saveTemplate } from './templateActions';
+import { addStarterTemplates, duplicateTemplate, saveTemplate } from './templateActions';
 
 const CONTENT = { channel: 'sms', title: 'Hello', subject: '', body: 'Hi {first}' } as const;
 
@@ -44,4 +44,13 @@ test('duplicates a template whose title has the maximum length', async () => {
   await duplicateTemplate(device, template);
 
   expect(await listTemplates(device.database)).toHaveLength(2);
+});
+
+test('adds the starter templates only once', async () => {
+  const device = await createFakeDevice();
+  await addStarterTemplates(device);
+
+  await addStarterTemplates(device);
+
+  expect(await listTemplates(device.database)).toHaveLength(4);
 });

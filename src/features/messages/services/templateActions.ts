@@ -1,4 +1,4 @@
-import { deleteTemplateRow, writeTemplate } from '../../../database/templates';
+import { deleteTemplateRow, listTemplates, writeTemplate } from '../../../database/templates';
 import { MAX_TITLE_LENGTH, type Template, type TemplateContent } from '../../../domain/messages/template';
 import { truncateText } from '../../../domain/text';
 import { i18n } from '../../../i18n';
@@ -31,7 +31,7 @@ export function deleteTemplate({ database }: ServiceContext, templateId: string)
   return database.runTransaction((transaction) => deleteTemplateRow(transaction, templateId));
 }
 
-/** Adds a few templates in the current language. */
+/** Adds a few templates in the current language, unless there are templates already. */
 export function addStarterTemplates(context: ServiceContext): Promise<void> {
   const { newYear, birthday, invitation, greeting } = i18n.t('messages.starters', { returnObjects: true });
   const contents: TemplateContent[] = [
@@ -43,5 +43,8 @@ export function addStarterTemplates(context: ServiceContext): Promise<void> {
   // One time for all keeps them in this order in the list.
   const updatedAt = context.system.getCurrentTime();
   const templates = contents.map((content) => ({ ...content, id: context.crypto.createUuid(), updatedAt }));
-  return storeTemplates(context, templates);
+  return context.database.runTransaction(async (transaction) => {
+    if ((await listTemplates(transaction)).length > 0) return;
+    for (const template of templates) await writeTemplate(transaction, template);
+  });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_MERGE_CONTACT_COUNT } from '../../../../domain/duplicates/mergeRules';
 import { useAppNavigation } from '../../../../navigation/navigation';
@@ -16,18 +16,6 @@ import { dismissCluster, removeDismissal } from '../../services/dismissals';
 import { LargeClusterPicker } from './LargeClusterPicker';
 import { MergePreview } from './MergePreview';
 import { NothingToMergeState } from './NothingToMergeState';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
-/** Returns true at first, so that the second half of a double tap on one cluster does not decide the next. */
-function useDoubleTapGuard(): boolean {
-  const [isGuarded, setIsGuarded] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isGuarded;
-}
 
 interface ClusterReviewProps {
   header: ReactNode;
@@ -51,7 +39,7 @@ export function ClusterReview({ header, bookId, cluster, onDone, onUndone }: Clu
     showToast(t('duplicates.dismissal.done'), { undo: () => removeDismissal(services, dismissalId).then(onUndone) });
     onDone();
   });
-  const isDisabled = useDoubleTapGuard() || merge.isRunning || dismiss.isRunning;
+  const isDisabled = merge.isRunning || dismiss.isRunning;
 
   if (liveIds.length < 2) {
     return (
