@@ -3,17 +3,14 @@ import { findLocalBook } from '../../../src/database/books';
 import type { ContactRecord } from '../../../src/domain/contact';
 import { countPlanSteps, type DeviceOnlyPolicy } from '../../../src/domain/deviceSync/planDeviceWrite';
 import type { JobOptions } from '../../../src/domain/jobs';
-import { applyDeviceWrite } from '../../../src/features/deviceContacts/services/applyDeviceWrite';
-import {
-  previewDeviceWrite,
-  snapshotDeviceContacts,
-} from '../../../src/features/deviceContacts/services/previewDeviceWrite';
+import { previewDeviceWrite } from '../../../src/features/deviceContacts/services/previewDeviceWrite';
 import { summarizeReport } from '../../../src/features/deviceContacts/services/summarizeReport';
 import { createNativeDeviceContacts } from '../../../src/platform/native/deviceContacts';
 import type { OperatingSystem } from '../../../src/platform/system';
 import { saveContacts } from '../../../src/services/contacts';
 import type { ServiceContext } from '../../../src/services/context';
 import { listStoredContacts } from '../../factories';
+import { writeBookToPhone } from '../../writeBookToPhone';
 import { addCard, isAndroid, phone, resetPhone, type Card } from './simulatedPhone';
 
 jest.mock('expo-contacts', () => jest.requireActual('./expoContacts'));
@@ -76,9 +73,9 @@ export async function writeBook(
   context: ServiceContext,
   { bookId, policy = 'replace', ...options }: { bookId?: string; policy?: DeviceOnlyPolicy } & JobOptions = {},
 ) {
-  const preview = await previewDeviceWrite(context, bookId ?? (await getLocalBookId(context)));
-  const snapshot = await snapshotDeviceContacts(context, preview);
-  return { snapshot, ...summarizeReport(await applyDeviceWrite(context, { preview, policy, snapshot }, options)) };
+  const targetBookId = bookId ?? (await getLocalBookId(context));
+  const { snapshot, report } = await writeBookToPhone(context, targetBookId, policy, options);
+  return { snapshot, ...summarizeReport(report) };
 }
 
 export async function countPlannedSteps(context: ServiceContext) {
