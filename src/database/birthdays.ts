@@ -1,6 +1,6 @@
 import type { BirthdayContact } from '../domain/reminders/birthdayPeople';
 import type { SqlReader } from './database';
-import { JSON_LIST } from './rows';
+import { JSON_LIST, toJsonBoolean } from './rows';
 
 const FROM_BIRTHDAYS =
   'FROM contacts INDEXED BY contacts_by_month_day WHERE birthday IS NOT NULL AND deleted_at IS NULL';
@@ -8,8 +8,8 @@ const FROM_BIRTHDAYS =
 const CONTACT_JSON = `json_object(
   'id', id, 'bookId', book_id, 'displayName', display_name, 'photoHash', photo_hash,
   'monthDayKey', substr(birthday, -5), 'birthYear', nullif(CAST(substr(birthday, 1, 4) AS INTEGER), 0),
-  'isCompany', json(iif(is_company, 'true', 'false')),
-  'isReminderEnabled', json(iif(is_reminder_enabled, 'true', 'false')))`;
+  'isCompany', ${toJsonBoolean('is_company')},
+  'isReminderEnabled', ${toJsonBoolean('is_reminder_enabled')})`;
 
 const CONTACT_ORDER = 'ORDER BY section_index, sort_key, book_id NOT IN (SELECT id FROM books WHERE is_local = 1), id';
 

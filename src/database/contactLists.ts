@@ -3,7 +3,7 @@ import type { ContactSummary } from '../domain/contact';
 import { parseFilterTerms } from '../domain/listKeys';
 import type { SqlValue } from '../platform/storage';
 import type { SqlReader } from './database';
-import { JSON_LIST, type SqlRow } from './rows';
+import { JSON_LIST, toJsonBoolean } from './rows';
 
 /** Selects live contacts of one book. All given conditions apply. */
 export interface ContactFilter {
@@ -28,12 +28,23 @@ export interface ListedContact extends ContactSummary {
 const LIST_ORDER = 'ORDER BY section_index, sort_key, contacts.id';
 const MEMBER_IDS = '(SELECT contact_id FROM group_members WHERE group_id = ?)';
 
-/** The columns that `toListedContact` expects. */
-export const LISTED_CONTACT_COLUMNS = `contacts.id, display_name AS displayName, subtitle, is_company AS isCompany,
-  is_favorite AS isFavorite, photo_hash AS photoHash, section_index AS sectionIndex`;
+const LISTED_COLUMNS = 'contacts.id, display_name, subtitle, is_company, is_favorite, photo_hash, section_index';
+const LISTED_CONTACT_JSON = `json_object(
+  'id', id, 'displayName', display_name, 'subtitle', subtitle, 'photoHash', photo_hash, 'sectionIndex', section_index,
+  'isCompany', ${toJsonBoolean('is_company')}, 'isFavorite', ${toJsonBoolean('is_favorite')})`;
 
-export function toListedContact(row: SqlRow<ListedContact>): ListedContact {
-  return { ...row, isCompany: row.isCompany === 1, isFavorite: row.isFavorite === 1 };
+/** Reads `expression` for each row of `sql` as one JSON array, which crosses the native bridge faster than the rows. */
+async function queryJsonArray<TItem>(
+  reader: SqlReader,
+  expression: string,
+  sql: string,
+  parameters: readonly SqlValue[],
+): Promise<TItem[]> {
+  const [row] = await reader.queryRows<{ items: string }>(
+    `SELECT json_group_array(${expression}) AS items FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(row?.items ?? '[]') as TItem[];
 }
 
 function buildFromClause(filter: ContactFilter): { sql: string; parameters: SqlValue[] } {
@@ -55,18 +66,15 @@ function buildFromClause(filter: ContactFilter): { sql: string; parameters: SqlV
   return { sql: `FROM contacts INDEXED BY contacts_in_list_order WHERE ${conditions.join(' AND ')}`, parameters };
 }
 
-export async function listContactPage(
+export function listContactPage(
   reader: SqlReader,
   filter: ContactFilter,
   offset: number,
   limit: number,
 ): Promise<ListedContact[]> {
   const { sql, parameters } = buildFromClause(filter);
-  const rows = await reader.queryRows<SqlRow<ListedContact>>(
-    `SELECT ${LISTED_CONTACT_COLUMNS} ${sql} ${LIST_ORDER} LIMIT ? OFFSET ?`,
-    [...parameters, limit, offset],
-  );
-  return rows.map(toListedContact);
+  const pageSql = `SELECT ${LISTED_COLUMNS} ${sql} ${LIST_ORDER} LIMIT ? OFFSET ?`;
+  return queryJsonArray(reader, LISTED_CONTACT_JSON, pageSql, [...parameters, limit, offset]);
 }
 
 /** Returns the sections that have contacts, in list order. */
@@ -78,23 +86,18 @@ export function listContactSections(reader: SqlReader, filter: ContactFilter): P
   );
 }
 
-/** Reads the `id` column of `sql` as one JSON array, which crosses the native bridge faster than a row per id. */
-async function queryIds(reader: SqlReader, sql: string, parameters: readonly SqlValue[]): Promise<string[]> {
-  const [row] = await reader.queryRows<{ ids: string }>(`SELECT json_group_array(id) AS ids FROM (${sql})`, parameters);
-  return JSON.parse(row?.ids ?? '[]') as string[];
-}
-
 /** Returns the ids of all matching contacts, in list order. */
 export function listContactIds(reader: SqlReader, filter: ContactFilter): Promise<string[]> {
   const { sql, parameters } = buildFromClause(filter);
-  return queryIds(reader, `SELECT id ${sql} ${LIST_ORDER}`, parameters);
+  return queryJsonArray(reader, 'id', `SELECT id ${sql} ${LIST_ORDER}`, parameters);
 }
 
 /** Returns the ids of the live contacts in `scope`, in list order. */
 export function listScopeContactIds(reader: SqlReader, scope: ContactScope): Promise<string[]> {
   if (scope.kind !== 'selection') return listContactIds(reader, scope);
-  return queryIds(
+  return queryJsonArray(
     reader,
+    'id',
     // The unary plus makes SQLite look up each id instead of scanning the book.
     `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND +book_id = ? AND deleted_at IS NULL ${LIST_ORDER}`,
     [JSON.stringify(scope.contactIds), scope.bookId],
@@ -102,11 +105,8 @@ export function listScopeContactIds(reader: SqlReader, scope: ContactScope): Pro
 }
 
 /** Returns list rows in the order of `contactIds`. Unknown ids are skipped. */
-export async function listContactsByIds(reader: SqlReader, contactIds: readonly string[]): Promise<ListedContact[]> {
-  const rows = await reader.queryRows<SqlRow<ListedContact>>(
-    `SELECT ${LISTED_CONTACT_COLUMNS}
-     FROM json_each(?) AS requested CROSS JOIN contacts ON contacts.id = requested.value ORDER BY requested.key`,
-    [JSON.stringify(contactIds)],
-  );
-  return rows.map(toListedContact);
+export function listContactsByIds(reader: SqlReader, contactIds: readonly string[]): Promise<ListedContact[]> {
+  const sql = `SELECT ${LISTED_COLUMNS}
+    FROM json_each(?) AS requested CROSS JOIN contacts ON contacts.id = requested.value ORDER BY requested.key`;
+  return queryJsonArray(reader, LISTED_CONTACT_JSON, sql, [JSON.stringify(contactIds)]);
 }

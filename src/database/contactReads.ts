@@ -1,28 +1,40 @@
 import { splitIntoBatches } from '../domain/collections';
-import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type Contact } from '../domain/contact';
+import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type Contact, type PostalAddress } from '../domain/contact';
 import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
 import { ADDRESS_KIND, COLUMN_BY_TEXT_FIELD, KIND_BY_LIST_FIELD } from './contactColumns';
 import type { SqlReader } from './database';
+import { toJsonBoolean } from './rows';
 
 const READ_BATCH_SIZE = 1000;
 
-function selectEntries(kind: string, entryExpression: string): string {
-  return `(SELECT json_group_array(${entryExpression} ORDER BY position) FROM contact_fields AS field
-    WHERE contact_id = contacts.id AND kind = '${kind}')`;
-}
+type StoredEntry = [kind: string, label: string, value: string];
 
-/** Builds each `Contact` as one JSON value, which crosses the native bridge faster than thirty columns. */
+/** Builds each contact as one JSON value, which crosses the native bridge faster than thirty columns. */
 const CONTACT_JSON = `json_object(
   'id', contacts.id, 'bookId', book_id, 'updatedAt', updated_at, 'deletedAt', deleted_at,
   'birthday', birthday, 'photoHash', photo_hash,
-  'isFavorite', json(iif(is_favorite, 'true', 'false')),
-  'isReminderEnabled', json(iif(is_reminder_enabled, 'true', 'false')),
+  'isFavorite', ${toJsonBoolean('is_favorite')}, 'isReminderEnabled', ${toJsonBoolean('is_reminder_enabled')},
   ${TEXT_FIELD_NAMES.map((name) => `'${name}', ${COLUMN_BY_TEXT_FIELD[name]}`).join(', ')},
-  ${LIST_FIELD_NAMES.map((name) => `'${name}', ${selectEntries(KIND_BY_LIST_FIELD[name], "json_object('label', label, 'value', field.value)")}`).join(', ')},
-  'addresses', ${selectEntries(ADDRESS_KIND, "json_set(field.value, '$.label', label)")},
+  ${LIST_FIELD_NAMES.map((name) => `'${name}', json_array()`).join(', ')}, 'addresses', json_array(),
   'groups', (SELECT json_group_array(name ORDER BY name_key)
     FROM group_members JOIN contact_groups ON contact_groups.id = group_id
     WHERE contact_id = contacts.id AND contact_groups.deleted_at IS NULL))`;
+
+/** One subquery reads the entries of all lists, which `CONTACT_JSON` leaves empty. */
+const ENTRIES_JSON = `(SELECT json_group_array(json_array(kind, label, field.value) ORDER BY position)
+  FROM contact_fields AS field WHERE contact_id = contacts.id)`;
+
+const LIST_FIELD_BY_KIND = new Map(LIST_FIELD_NAMES.map((fieldName) => [KIND_BY_LIST_FIELD[fieldName], fieldName]));
+
+function parseContactRow(rowJson: string): Contact {
+  const [contact, entries] = JSON.parse(rowJson) as [Contact, StoredEntry[]];
+  for (const [kind, label, value] of entries) {
+    const fieldName = LIST_FIELD_BY_KIND.get(kind);
+    if (fieldName) contact[fieldName].push({ label, value });
+    if (kind === ADDRESS_KIND) contact.addresses.push({ ...(JSON.parse(value) as PostalAddress), label });
+  }
+  return contact;
+}
 
 /** Returns whole contacts in the order of `contactIds`, including those in Trash. Unknown ids are skipped. */
 export async function readContacts(
@@ -34,12 +46,12 @@ export async function readContacts(
   for (const batchIds of splitIntoBatches(contactIds, READ_BATCH_SIZE)) {
     if (contacts.length > 0) await yieldIfDue();
     throwIfCancelled(signal);
-    const rows = await reader.queryRows<{ contactJson: string }>(
-      `SELECT ${CONTACT_JSON} AS contactJson
+    const rows = await reader.queryRows<{ rowJson: string }>(
+      `SELECT json_array(${CONTACT_JSON}, ${ENTRIES_JSON}) AS rowJson
        FROM json_each(?) AS requested CROSS JOIN contacts ON contacts.id = requested.value ORDER BY requested.key`,
       [JSON.stringify(batchIds)],
     );
-    for (const row of rows) contacts.push(JSON.parse(row.contactJson) as Contact);
+    for (const row of rows) contacts.push(parseContactRow(row.rowJson));
     onProgress?.(contacts.length, contactIds.length);
   }
   return contacts;

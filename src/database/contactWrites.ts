@@ -2,12 +2,12 @@ import { recordBookChange, undeleteBook } from './books';
 import { CONTACT_ROW_COLUMNS, type ContactBatch, type PreparedContacts } from './contactBatches';
 import type { Transaction } from './database';
 import { insertMissingGroups } from './groups';
-import { JSON_LIST } from './rows';
+import { JSON_LIST, JSONB_ROWS } from './rows';
 
 // `WHERE true` resolves the parser's ambiguity between a join constraint and `ON CONFLICT`.
 const UPSERT_CONTACTS = `
   INSERT INTO contacts (book_id, updated_at, ${CONTACT_ROW_COLUMNS.join(', ')})
-  SELECT ?, ?, ${CONTACT_ROW_COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+  SELECT ?, ?, ${CONTACT_ROW_COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')} FROM ${JSONB_ROWS} WHERE true
   ON CONFLICT (id) DO UPDATE SET deleted_at = NULL, book_id = excluded.book_id, updated_at = excluded.updated_at,
     ${CONTACT_ROW_COLUMNS.filter((column) => column !== 'id')
       .map((column) => `${column} = excluded.${column}`)
@@ -15,7 +15,7 @@ const UPSERT_CONTACTS = `
 
 const INSERT_FIELDS = `
   INSERT INTO contact_fields (contact_id, position, kind, label, value)
-  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`;
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM ${JSONB_ROWS}`;
 
 // A group in Trash keeps its members for as long as they stay in its book.
 const DELETE_MEMBERS = `

@@ -3,3 +3,12 @@ export type SqlRow<TEntity> = { [TKey in keyof TEntity]: TEntity[TKey] extends b
 
 /** The right-hand side of `IN` for a list of any length, bound as one JSON array. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+/** Like `json_each(?)`, but each `value` is parsed once, which halves the time to extract many columns from it. */
+export const JSONB_ROWS = `(WITH elements AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+  SELECT value FROM elements)`;
+
+/** Returns the SQL expression that turns `column`, which holds 0 or 1, into a JSON boolean. */
+export function toJsonBoolean(column: string): string {
+  return `json(iif(${column}, 'true', 'false'))`;
+}
