@@ -32,11 +32,18 @@ function subtractEntries<TEntry extends Entry>(entries: readonly TEntry[], other
   return entries.filter((entry) => !otherKeys.has(getLabeledValueKey(entry)));
 }
 
+function isIdenticalEntry(entry: Entry, other: Entry | undefined): boolean {
+  return entry.label === other?.label && getValueText(entry) === getValueText(other);
+}
+
 /** Order does not count, because neither platform lets an app set it. */
 export function haveSameEntries(first: readonly Entry[], second: readonly Entry[]): boolean {
-  return (
-    first === second || (subtractEntries(first, second).length === 0 && subtractEntries(second, first).length === 0)
-  );
+  if (first.length === 0 || second.length === 0) return first.length === second.length;
+  // Most compared lists are identical, which is much cheaper to check.
+  if (first.length === second.length && first.every((entry, index) => isIdenticalEntry(entry, second[index]))) {
+    return true;
+  }
+  return subtractEntries(first, second).length === 0 && subtractEntries(second, first).length === 0;
 }
 
 /** Repeats in `target` the edits that turned `before` into `after`. Entries with other values stay in place. */

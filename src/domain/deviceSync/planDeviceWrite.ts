@@ -110,8 +110,10 @@ export async function planDeviceWrite(
   const unlinkedDeviceContacts = deviceContacts.filter((contact) => !linkedDeviceContacts.has(contact));
   const pairing = await pairContacts(unlinkedDeviceContacts, unlinkedContacts, options);
 
-  await forEachWithYield(pairing.pairs, ({ existing: deviceContact, incoming: { record } }) => {
+  await forEachWithYield(pairing.pairs, ({ existing: deviceContact, incoming }) => {
+    const { record } = incoming;
     plan.newLinks.push(createLink(record.id, deviceContact));
+    if (!hasChangedFields(deviceContact, incoming)) return;
     planUpdate(policy === 'keep' ? keepDeviceValues(record, deviceContact) : record, deviceContact, deviceContact);
   });
   await forEachWithYield(pairing.unpairedIncoming, ({ record, ...values }) => {
