@@ -10,9 +10,9 @@ export type FakeDevice = FakeAdapters & ServiceContext;
 
 let sqlitePromise: Promise<Sqlite3Static> | undefined;
 
-export async function createNodeSqlDatabase(): Promise<WasmSqlDatabase> {
+export async function createNodeSqlDatabase(storedBytes?: Uint8Array): Promise<WasmSqlDatabase> {
   sqlitePromise ??= initializeSqlite(readFileSync(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm')));
-  return createWasmSqlDatabase(await sqlitePromise);
+  return createWasmSqlDatabase(await sqlitePromise, storedBytes);
 }
 
 /** Creates a freshly installed fake phone for tests, scripts and benchmarks. */

@@ -7,6 +7,7 @@ declare const sqlite3InitModule: (options: { wasmBinary: Uint8Array }) => Promis
 
 export interface WasmSqlDatabase extends SqlDatabase {
   exportBytes(): Uint8Array;
+  closeConnection(): void;
 }
 
 /** Call it once per process. */
@@ -36,5 +37,6 @@ export function createWasmSqlDatabase({ oo1, capi, wasm }: Sqlite3Static, stored
     queryRows: async <TRow>(sql: string, parameters: readonly SqlValue[]) =>
       connection.selectObjects(sql, toBindings(parameters)) as TRow[],
     exportBytes: () => capi.sqlite3_js_db_export(connection),
+    closeConnection: () => connection.close(),
   };
 }
