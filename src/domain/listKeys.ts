@@ -2,7 +2,7 @@ import anyAscii from 'any-ascii';
 import { pinyin } from 'pinyin-pro';
 import type { ContactData } from './contact';
 import { CJK_RANGES, getDisplayName, getFullName, isCjkText } from './names';
-import { isDialable, normalizePhone } from './phone';
+import { CALLING_CODE_PATTERN, isDialable, normalizePhone } from './phone';
 import { isAscii, joinNonEmpty } from './text';
 
 /** The sections of a contact list, in order. */
@@ -11,8 +11,6 @@ export const SECTION_TITLES = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ#');
 const HAN_PATTERN = /[\u3400-\u9fff]/;
 const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
 const FOLDABLE_TEXT_PATTERN = new RegExp(`[^\\0-~\\ud800-\\udbff${CJK_RANGES}]+`, 'g');
-/** E.164 calling codes are prefix-free: these are the one- and two-digit codes, and every other has three digits. */
-const CALLING_CODE_PATTERN = /^\+(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 const MAX_FILTER_TERM_COUNT = 20;
 
 export interface SortPosition {

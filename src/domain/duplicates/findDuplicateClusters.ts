@@ -2,7 +2,7 @@ import { appendToGroup } from '../collections';
 import { forEachWithYield, mapWithYield, type JobOptions } from '../jobs';
 import { DUPLICATE_KEYS, type DuplicateKey } from '../settings';
 import { createDisjointSets } from './disjointSets';
-import { listMatchKeys, type MatchValues } from './matchKeys';
+import { createMatchKeyReader, type MatchValues } from './matchKeys';
 
 /** A phone or e-mail with more holders than this belongs to a switchboard, and links none of them. */
 const MAX_HOLDER_COUNT = 20;
@@ -40,10 +40,11 @@ async function findLinks(
   duplicateKey: DuplicateKey,
   options: JobOptions,
 ): Promise<[number, number][]> {
+  const listMatchKeys = createMatchKeyReader(duplicateKey);
   const holdersByKey = new Map<string, Holder[]>();
   const addHolder = (candidate: DuplicateCandidate, index: number): void => {
     const holder = { index, dismissalIds: candidate.dismissalIds };
-    for (const key of new Set(listMatchKeys(candidate, duplicateKey))) appendToGroup(holdersByKey, key, holder);
+    for (const key of new Set(listMatchKeys(candidate))) appendToGroup(holdersByKey, key, holder);
   };
   await forEachWithYield(candidates, addHolder, options);
 

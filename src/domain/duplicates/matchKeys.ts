@@ -1,11 +1,11 @@
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type ContactData } from '../contact';
 import { getAddressKey, getEntryKey } from '../contactLists';
 import { getNameKey } from '../names';
-import { extractDigits, isDialable, splitPhone } from '../phone';
+import { extractDigits, isDialable } from '../phone';
+import { createPhoneKeyResolver } from '../phoneMatching';
 import type { DuplicateKey } from '../settings';
 import { collapseWhitespace, foldCase } from '../text';
 
-const COMPARED_DIGIT_COUNT = 9;
 const MIN_COMPARED_DIGIT_COUNT = 3;
 
 /** The values of a contact that matching compares. */
@@ -14,15 +14,13 @@ export interface MatchValues extends Pick<ContactData, 'firstName' | 'middleName
   emails: string[];
 }
 
-/** Returns '' for a filler such as `0` or `n/a`. The last digits let national and international forms match. */
-export function getPhoneKey(phone: string): string {
+/** Returns '' for a placeholder such as `0` or `n/a`. */
+function getPhoneKey(phone: string, resolvePhoneKey: (phone: string) => string): string {
   if (extractDigits(phone).length < MIN_COMPARED_DIGIT_COUNT) return '';
-  if (!isDialable(phone)) return foldCase(phone);
-  const { mainNumber, suffix } = splitPhone(phone);
-  return `${mainNumber.replace('+', '').slice(-COMPARED_DIGIT_COUNT)},${extractDigits(suffix)}`;
+  return isDialable(phone) ? resolvePhoneKey(phone) : foldCase(phone);
 }
 
-/** Returns '' for a filler such as `none`. */
+/** Returns '' for a placeholder such as `none`. */
 function getEmailKey(email: string): string {
   return email.includes('@') ? foldCase(email) : '';
 }
@@ -32,15 +30,17 @@ function getListedNameKey(values: MatchValues): string {
   return getNameKey(values) || foldCase(collapseWhitespace(values.company));
 }
 
-/** Returns the keys of one kind under which `values` match those of another contact. A key may repeat. */
-export function listMatchKeys(values: MatchValues, duplicateKey: DuplicateKey): string[] {
+/** Returns the function that lists the keys under which a contact matches others in one search. A key may repeat. */
+export function createMatchKeyReader(duplicateKey: DuplicateKey): (values: MatchValues) => string[] {
   switch (duplicateKey) {
     case 'name':
-      return [getListedNameKey(values)].filter(Boolean);
-    case 'phone':
-      return values.phones.map(getPhoneKey).filter(Boolean);
+      return (values) => [getListedNameKey(values)].filter(Boolean);
+    case 'phone': {
+      const resolvePhoneKey = createPhoneKeyResolver();
+      return ({ phones }) => phones.map((phone) => getPhoneKey(phone, resolvePhoneKey)).filter(Boolean);
+    }
     case 'email':
-      return values.emails.map(getEmailKey).filter(Boolean);
+      return ({ emails }) => emails.map(getEmailKey).filter(Boolean);
   }
 }
 

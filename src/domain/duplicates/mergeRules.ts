@@ -1,7 +1,7 @@
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type ContactData, type ContactRecord } from '../contact';
 import { unionContactLists } from '../contactLists';
 import { getFullName } from '../names';
-import { getPhoneKey } from './matchKeys';
+import { createPhoneKeyResolver } from '../phoneMatching';
 
 /** The most contacts whose differing values one preview offers. Identical contacts have no limit. */
 export const MAX_MERGE_CONTACT_COUNT = 20;
@@ -75,8 +75,9 @@ export function listFieldOptions(members: readonly ContactData[], fieldName: Cho
 /** Returns the phones without a country code that match a phone with one. */
 export function listNationalForms(members: readonly ContactData[]): string[] {
   const phones = listDistinctValues(members.flatMap((member) => member.phones.map((phone) => phone.value)));
-  const internationalKeys = listDistinctValues(phones.filter((phone) => phone.startsWith('+')).map(getPhoneKey));
-  return phones.filter((phone) => !phone.startsWith('+') && internationalKeys.includes(getPhoneKey(phone)));
+  const resolvePhoneKey = createPhoneKeyResolver();
+  const internationalKeys = listDistinctValues(phones.filter((phone) => phone.startsWith('+')).map(resolvePhoneKey));
+  return phones.filter((phone) => !phone.startsWith('+') && internationalKeys.includes(resolvePhoneKey(phone)));
 }
 
 /** Returns `choice`, or the default when it is not among `options`, as after its contact was left out. */
