@@ -6,7 +6,7 @@ import { addText } from './contactValues';
 type NameParts = Partial<Pick<ContactData, 'namePrefix' | 'firstName' | 'lastName' | 'nameSuffix'>>;
 
 const NAME_PREFIX_PATTERN = /^(?:mr|mrs|ms|miss|mx|dr|prof|rev|sir)\.?$/i;
-const NAME_SUFFIX_PATTERN = /,? ((?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D|Esq)\.?)$/;
+const NAME_SUFFIX_PATTERN = /,? ((?:Jr|Sr|II|III|IV|Ph\.?D|M\.?D|Esq|CPA|DDS|MBA|RN)\.?)$/;
 const LEGAL_FORM_PATTERN = /\b(?:inc|ltd|llc|llp|plc|corp|gmbh)\.?$/i;
 const FAMILY_NAME_PARTICLE_PATTERN = /^(?:van|von|de|del|della|der|den|di|da|dos|du|la|le|bin|al|ter)$/i;
 const CJK_NAME_PATTERN =
@@ -16,7 +16,9 @@ export function isNamePrefix(text: string): boolean {
   return NAME_PREFIX_PATTERN.test(text);
 }
 
-function splitCjkName(name: string): NameParts {
+/** A roster may space out the characters of a name to align it: `王 小 明`. */
+function splitCjkName(spacedName: string): NameParts {
+  const name = /^\S( \S)+$/.test(spacedName) ? spacedName.replace(/ /g, '') : spacedName;
   const match = /^(\S+) (.+)$/.exec(name) ?? CJK_NAME_PATTERN.exec(name);
   return match ? { lastName: match[1], firstName: match[2] } : { firstName: name };
 }

@@ -1,5 +1,6 @@
-import { forEachWithYield, type JobOptions } from '../../domain/jobs';
+import { forEachWithYield, mapWithYield, type JobOptions } from '../../domain/jobs';
 import { looksLikePhoneOrEmail, unwrapCell } from './cellValues';
+import { findColumnBlocks, splitRowIntoBlocks } from './columnBlocks';
 import { mapColumns } from './mapColumns';
 import { recognizeHeader } from './recognizeHeader';
 import { hasIdentifyingColumn, HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow, type Table } from './table';
@@ -27,7 +28,12 @@ function findUnknownHeaderIndex(rows: readonly SheetRow[]): number {
 /** Returns -1 for a sheet without a header. */
 function findHeaderIndex(rows: readonly SheetRow[]): number {
   const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const headerCounts = leadingRows.map((row) => countKnownHeaders(row.cells));
+  const firstDataIndex = leadingRows.findIndex(({ cells }) => cells.some(looksLikePhoneOrEmail));
+  const headerCounts = leadingRows.map(({ cells }, rowIndex) => {
+    const headerCount = countKnownHeaders(cells);
+    // Below a phone or an e-mail, a single known word such as "Manager" is a value.
+    return headerCount === 1 && firstDataIndex !== -1 && rowIndex > firstDataIndex ? 0 : headerCount;
+  });
   const maxHeaderCount = Math.max(0, ...headerCounts);
   return maxHeaderCount > 0 ? headerCounts.indexOf(maxHeaderCount) : findUnknownHeaderIndex(leadingRows);
 }
@@ -36,12 +42,26 @@ function repeatsHeader({ cells }: SheetRow, headers: readonly string[]): boolean
   return cells.length === headers.length && cells.every((cell, index) => cell === headers[index]);
 }
 
+/** Returns the header, and one row for each contact below it. */
+async function selectTableRows(
+  sheet: Sheet,
+  headerIndex: number,
+  options?: JobOptions,
+): Promise<Pick<Table, 'headerRow' | 'rows'>> {
+  const headerRow = sheet.rows[headerIndex];
+  if (!headerRow) return { headerRow, rows: sheet.rows };
+  const rows = sheet.rows.slice(headerIndex + 1).filter((row) => !repeatsHeader(row, headerRow.cells));
+  const blocks = findColumnBlocks(headerRow.cells.slice(0, HEADER_SEARCH_COLUMN_COUNT));
+  if (!blocks) return { headerRow, rows };
+  const blockRows = await mapWithYield(rows, (row) => splitRowIntoBlocks(row, blocks), options);
+  return { headerRow: splitRowIntoBlocks(headerRow, blocks).at(-1), rows: blockRows.flat() };
+}
+
 /** Finds the header of `sheet` below any title rows, and maps its columns. */
 export async function buildTable(sheet: Sheet, options?: JobOptions): Promise<Table> {
   const headerIndex = findHeaderIndex(sheet.rows);
-  const headerRow = sheet.rows[headerIndex];
+  const { headerRow, rows } = await selectTableRows(sheet, headerIndex, options);
   const headers = headerRow?.cells ?? [];
-  const rows = sheet.rows.slice(headerIndex + 1).filter((row) => !repeatsHeader(row, headers));
 
   const samplesByColumn: string[][] = headers.map(() => []);
   function collectSample(cell: string, columnIndex: number): void {

@@ -1,12 +1,17 @@
 import { parseBirthday } from '../../domain/birthday';
 import { isValidEmail } from '../../domain/email';
-import { extractDigits, normalizePhone } from '../../domain/phone';
+import { extractDigits, normalizePhone, splitPhone } from '../../domain/phone';
 import { parseDateText } from '../dateText';
 import { GOOGLE_LIST_SEPARATOR, removeTextPrefix } from './csvConventions';
 
-const MAX_PHONE_DIGIT_COUNT = 15;
+const MAX_E164_DIGIT_COUNT = 15;
+const MIN_PHONE_LIST_DIGIT_COUNT = 14;
+/** More than any calling code and area code together. */
+const MIN_WHOLE_NUMBER_DIGIT_COUNT = 10;
 const FULL_PHONE_PATTERN = /^\+?\d{7,15}(?:,\d{1,6})?$/;
-const PHONE_SEPARATOR_PATTERNS = [/[\n;；、|]| or |或/, /[\n;；、|,，]/, /[\n;；、|,，/／]/];
+const PHONE_SEPARATOR_PATTERNS = [/[\n;；、|]| or |[或&]/, /[\n;；、|,，]/, /[\n;；、|,，/／]/];
+/** Excludes the comma and the semicolon, which also start an extension. */
+const SHORT_NUMBER_SEPARATOR_PATTERN = /[\n、|/／]/;
 const SCIENTIFIC_NUMBER_PATTERN = /^(\d)(?:[.,](\d+))?E\+?(\d{1,3})$/i;
 const FORMULA_RESULT_PATTERN = /^(?:-\d+|#{3,}|#(?:NAME\?|VALUE!|REF!|NUM!|DIV\/0!|ERROR!|N\/A))$/;
 
@@ -45,16 +50,26 @@ export function splitList(text: string, separator: string | RegExp = GOOGLE_LIST
     .filter(Boolean);
 }
 
-/** Splits only where every part is a whole number, because `030/1234567` and `5550143,204` are one number each. */
+/** Returns whether `phone` has more digits than one number can, as two numbers without a known separator do. */
+export function exceedsPhoneLength(phone: string): boolean {
+  return extractDigits(splitPhone(normalizePhone(phone)).mainNumber).replace(/^00/, '').length > MAX_E164_DIGIT_COUNT;
+}
+
+/**
+ * Splits where every part is a whole number, or where a short number follows a whole one: `13800138000/661234`.
+ * `030/1234567` and `5550143,204` are one number each.
+ */
 export function splitPhones(text: string): string[] {
   const digitCount = extractDigits(text).length;
-  if (digitCount < 14) return [text];
-  const spacePatterns = digitCount > MAX_PHONE_DIGIT_COUNT ? [/\s(?=\+)/, /\s(?=\()/, /\s/] : [];
+  if (digitCount < MIN_PHONE_LIST_DIGIT_COUNT && !SHORT_NUMBER_SEPARATOR_PATTERN.test(text)) return [text];
+  const spacePatterns = digitCount > MAX_E164_DIGIT_COUNT ? [/\s(?=\+)/, /\s(?=\()/, /\s/] : [];
   for (const pattern of [...PHONE_SEPARATOR_PATTERNS, ...spacePatterns]) {
     const parts = splitList(text, pattern);
     if (parts.length > 1 && parts.every(isFullPhone)) return parts;
   }
-  return splitList(text, '\n');
+  const parts = splitList(text, SHORT_NUMBER_SEPARATOR_PATTERN);
+  if (extractDigits(parts[0] ?? '').length >= MIN_WHOLE_NUMBER_DIGIT_COUNT) return parts;
+  return digitCount < MIN_PHONE_LIST_DIGIT_COUNT ? [text] : splitList(text, '\n');
 }
 
 export function splitEmails(text: string): string[] {
@@ -66,7 +81,7 @@ export function splitEmails(text: string): string[] {
 
 export function looksLikePhone(cell: string): boolean {
   const { dayFirst, monthFirst } = parseDateText(cell);
-  return !dayFirst && !monthFirst && splitPhones(unwrapCell(cell)).every(isFullPhone);
+  return !dayFirst && !monthFirst && isFullPhone(splitPhones(unwrapCell(cell))[0] ?? '');
 }
 
 export function looksLikeEmail(cell: string): boolean {

@@ -2,7 +2,7 @@ import { findStandardLabel } from '../../domain/labels';
 import { isNamePrefix } from '../fullName';
 import { looksLikeEmail, looksLikePhone } from './cellValues';
 import { recognizeHeader, toHeaderKey } from './recognizeHeader';
-import type { Column, ColumnField, ColumnMapping } from './table';
+import { NAME_FIELDS, type Column, type ColumnField, type ColumnMapping } from './table';
 
 type UnmappedColumn = Omit<Column, keyof ColumnMapping>;
 
@@ -10,7 +10,6 @@ type UnmappedColumn = Omit<Column, keyof ColumnMapping>;
 const PHONE_HINT_PATTERN =
   /^(?:home|work|office|number|号码|)$|phone|mobil|\bcell|\btel|fax|contact|callback|电话|手机|联系/i;
 const GENERIC_HEADER_PATTERN = /^(?:contact|contactno|contactnumber|contactinfo|number|联系方式|号码)$/;
-const NAME_FIELDS: readonly ColumnField[] = ['fullName', 'firstName', 'lastName'];
 
 function isMostly(samples: readonly string[], matchesSample: (sample: string) => boolean): boolean {
   return samples.filter(matchesSample).length > samples.length / 2;

@@ -1,9 +1,16 @@
 import type { ContactData, LabeledValue } from '../../domain/contact';
 import { isValidEmail } from '../../domain/email';
-import { isValidPhone } from '../../domain/phone';
+import { isDialable, isValidPhone } from '../../domain/phone';
 import { addGroup } from '../contactValues';
 import type { ReportWarning } from '../importResult';
-import { isDamagedPhone, removeNumberFormat, splitEmails, splitList, splitPhones } from './cellValues';
+import {
+  exceedsPhoneLength,
+  isDamagedPhone,
+  removeNumberFormat,
+  splitEmails,
+  splitList,
+  splitPhones,
+} from './cellValues';
 import type { ColumnTraits } from './columnTraits';
 import { GOOGLE_FAVORITE_GROUP, GOOGLE_LIST_SEPARATOR } from './csvConventions';
 import type { Column } from './table';
@@ -11,7 +18,6 @@ import type { Column } from './table';
 const GOOGLE_GROUP_HEADERS = ['Labels', 'Group Membership'];
 const GOOGLE_DEFAULT_GROUP_PATTERN = /^\* my ?contacts$/i;
 const GROUP_SEPARATOR_PATTERN = /:::|[\n,;|，；、]/;
-const STORED_PHONE_PATTERN = /^\+?[\d*#,;]+$/;
 
 /** A cell that is not empty, with the label that its column or row gives it. */
 export interface Cell extends LabeledValue {
@@ -22,7 +28,7 @@ export interface Cell extends LabeledValue {
 
 export function addPhones(contact: ContactData, cell: Cell, reportWarning: ReportWarning): void {
   const { column, label, value, isMarkedAsText } = cell;
-  if (isMarkedAsText && STORED_PHONE_PATTERN.test(value)) {
+  if (isMarkedAsText && isDialable(value)) {
     contact.phones.push({ label, value });
     return;
   }
@@ -35,7 +41,7 @@ export function addPhones(contact: ContactData, cell: Cell, reportWarning: Repor
   const mayLackZero = /^[1-9]\d+$/.test(value) && !/^1[3-9]\d{9}$/.test(value);
   if (mayLackZero && column.zeroPrefixedLengths?.has(value.length + 1)) reportWarning('missingLeadingZero', value);
   for (const phone of splitList(removeNumberFormat(value)).flatMap(splitPhones)) {
-    if (!isValidPhone(phone)) reportWarning('invalidPhone', phone);
+    if (!isValidPhone(phone) || exceedsPhoneLength(phone)) reportWarning('invalidPhone', phone);
     contact.phones.push({ label, value: phone });
   }
 }

@@ -13,7 +13,7 @@ import type { ColumnField } from './table';
 
 const NEGATIVE_ANSWER_PATTERN = /^(?:0|n|no|false|否|-)$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-–—/?]+|n\/?a|none|null|unknown|无|無|暂无)$/i;
-const FIELDS_WITH_PLACEHOLDER: readonly ColumnField[] = ['phones', 'emails', 'birthday', 'dates'];
+const FIELDS_WITH_PLACEHOLDER: readonly ColumnField[] = ['phones', 'emails', 'birthday', 'dates', 'isFavorite'];
 const LABEL_BY_GOOGLE_LABEL = new Map([
   ['Home Fax', 'faxHome'],
   ['Work Fax', 'faxWork'],

@@ -59,6 +59,8 @@ export interface Table {
   rows: SheetRow[];
 }
 
+export const NAME_FIELDS: readonly ColumnField[] = ['fullName', 'firstName', 'lastName'];
+
 const DIVIDER_PATTERN = /^(?:```\w*|[-=]{3,})?$/;
 const IDENTIFYING_FIELDS: readonly ColumnField[] = [
   'fullName',

@@ -1,5 +1,5 @@
 import type { PortableContact } from '../../domain/book';
-import { createContactData, type LabeledValue } from '../../domain/contact';
+import { createContactData, type LabeledValue, type PostalAddress } from '../../domain/contact';
 import { addFullName } from '../fullName';
 import type { ReportWarning } from '../importResult';
 import type { PropertyHeader } from './vcardHeader';
@@ -35,11 +35,13 @@ export function createCardDraft(reportWarning: ReportWarning): CardDraft {
   };
 }
 
+export function createUnstructuredAddress(label: string, text: string): PostalAddress {
+  return { label, street: text, city: '', region: '', postalCode: '', country: '' };
+}
+
 export function completeContact({ contact, fullName, kind, printedAddresses }: CardDraft): PortableContact {
   if (contact.addresses.length === 0) {
-    for (const { label, value } of printedAddresses) {
-      contact.addresses.push({ label, street: value, city: '', region: '', postalCode: '', country: '' });
-    }
+    contact.addresses = printedAddresses.map(({ label, value }) => createUnstructuredAddress(label, value));
   }
   if (kind === 'org' && contact.company === '') contact.company = fullName;
   addFullName(contact, fullName);

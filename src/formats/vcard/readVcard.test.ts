@@ -63,6 +63,8 @@ describe('properties', () => {
     ['ORG:Acme;Sales;North', { company: 'Acme', department: 'Sales, North' }],
     ['NOTE:a\\, b\\nC:\\Users', { notes: 'a, b\nC:\\Users' }],
     ['TEL;VALUE=uri:tel:+1-202-555-0143;ext=204', { phones: [{ value: '+12025550143,204' }] }],
+    ['EMAIL:mailto:ann@example.com', { emails: [{ value: 'ann@example.com' }] }],
+    ['ADR;LABEL="1 Elm St, Bath":;;;;;;', { addresses: [{ street: '1 Elm St, Bath' }] }],
     ['BDAY:--0301', { birthday: '--03-01' }],
     ['X-MS-ANNIVERSARY:20110113', { dates: [{ label: 'anniversary', value: '2011-01-13' }] }],
     ['X-EVOLUTION-SPOUSE:Bo', { relations: [{ label: 'spouse', value: 'Bo' }] }],
@@ -111,6 +113,24 @@ describe('cards', () => {
 
   test('reads files that were concatenated without a line break', async () => {
     expect((await readContactFile(buildVcard('FN:Ann').trim() + buildVcard('FN:Bo'))).contacts).toHaveLength(2);
+  });
+
+  test('reads lower-case cards that were concatenated without a line break', async () => {
+    const text = buildVcard('TEL:111').trim() + buildVcard('TEL:222');
+
+    expect((await readContactFile(text.toLowerCase())).contacts).toHaveLength(2);
+  });
+
+  test('reads a card whose BEGIN line is missing', async () => {
+    const { contacts } = await readContactFile(`${buildVcard('FN:Ann')}VERSION:3.0\nFN:Bo\nEND:VCARD\n`);
+
+    expect(contacts).toMatchObject([{ firstName: 'Ann' }, { firstName: 'Bo' }]);
+  });
+
+  test('reports an indented card, which unfolding joins to the previous END line', async () => {
+    const { warnings } = await readContactFile(`${buildVcard('FN:Ann')} BEGIN:VCARD\n FN:Bo\n END:VCARD\n`);
+
+    expect(warnings).toMatchObject([{ code: 'unreadableValue', value: expect.stringContaining('FN:Bo') }]);
   });
 
   test.each([

@@ -8,6 +8,9 @@ import { getPropertyReader, readDeferredProperties } from './propertyReaders';
 import type { PropertyHeader } from './vcardHeader';
 import { forEachProperty, type ValueVisitor } from './vcardProperties';
 
+/** Outside a card, one of these properties shows that a BEGIN line is missing. */
+const FIRST_PROPERTY_NAMES = ['VERSION', 'N', 'FN'];
+
 /** Calls `visitCard` with each card, complete or not, and returns the warnings in the order of the file. */
 async function forEachCard(
   bytes: Uint8Array,
@@ -47,9 +50,12 @@ async function forEachCard(
   }
 
   function visitEnd(value: string): void {
-    endCard();
     // Files without a final line break give `END:VCARDBEGIN:VCARD` when they are concatenated.
-    if (value.endsWith('BEGIN:VCARD')) beginCard();
+    const hasNextCard = /BEGIN:VCARD$/i.test(value);
+    // Indented properties after END are unfolded into its value.
+    if (!hasNextCard && value.includes(':')) card?.reportWarning('unreadableValue', value);
+    endCard();
+    if (hasNextCard) beginCard();
   }
 
   function createValueVisitor(header: PropertyHeader): ValueVisitor {
@@ -58,6 +64,7 @@ async function forEachCard(
     if (name === 'END') return visitEnd;
     const readValue = getPropertyReader(header);
     return (value) => {
+      if (!card && FIRST_PROPERTY_NAMES.includes(name)) beginCard();
       if (!card) return;
       if (value === '') isAgentCardNext = name === 'AGENT';
       else if (group || card.deferredProperties.length > 0) card.deferredProperties.push({ header, value });

@@ -2,7 +2,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { findStandardLabel } from '../../domain/labels';
 import { joinNonEmpty } from '../../domain/text';
 import { addDate, addGroup, addText } from '../contactValues';
-import type { PropertyReader } from './cardDraft';
+import { createUnstructuredAddress, type PropertyReader } from './cardDraft';
 import { splitValue, unescapeText } from './vcardText';
 
 const NON_BASE64_PATTERN = /[^A-Za-z0-9+/]/;
@@ -49,9 +49,16 @@ export const readPhone: PropertyReader = ({ contact }, value, { label }) => {
   contact.phones.push({ label, value: unescapeText(phone) });
 };
 
-export const readAddress: PropertyReader = ({ contact }, value, { label }) => {
+export const readEmail: PropertyReader = ({ contact }, value, { label }) => {
+  contact.emails.push({ label, value: unescapeText(value).replace(/^mailto:/i, '') });
+};
+
+export const readAddress: PropertyReader = ({ contact }, value, { label, printedAddress }) => {
   const parts = splitValue(value, ';');
-  if (!parts.some(Boolean)) return;
+  if (!parts.some(Boolean)) {
+    if (printedAddress) contact.addresses.push(createUnstructuredAddress(label, unescapeText(printedAddress)));
+    return;
+  }
   const [postOfficeBox, extendedAddress, streetAddress, city = '', region = '', postalCode = '', ...rest] = parts;
   const street = joinNonEmpty([postOfficeBox, extendedAddress, streetAddress], '\n');
   contact.addresses.push({ label, street, city, region, postalCode, country: joinNonEmpty(rest, ', ') });

@@ -10,6 +10,8 @@ export interface PropertyHeader {
   /** Links the property to its X-ABLabel. Empty without one. */
   group: string;
   label: string;
+  /** The LABEL parameter of a vCard 4.0 address, with its backslash escapes. Empty without one. */
+  printedAddress: string;
   /** Undefined when no known charset is declared. */
   charset: string | undefined;
   isQuotedPrintable: boolean;
@@ -50,6 +52,7 @@ export function parseHeader(
     name: name.toUpperCase(),
     group: group.toLowerCase(),
     label: findStandardLabel(label) ?? decodeLabel(label, charset),
+    printedAddress: decodeLabel(parameters.get('LABEL')?.join(',') ?? '', charset),
     charset,
     isQuotedPrintable: transferEncoding === 'QUOTED-PRINTABLE',
     isBase64: transferEncoding === 'B' || transferEncoding === 'BASE64',
