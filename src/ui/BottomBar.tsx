@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -7,6 +7,9 @@ import type { ColorName } from './theme/colors';
 import { COMPACT_MAX_FONT_SCALE } from './theme/metrics';
 import { createStyleHook } from './theme/theme';
 import { Touchable } from './Touchable';
+
+/** Below this window width, an enlarged label would break in the middle of a word. */
+const MIN_SCALED_LABEL_WIDTH = 360;
 
 /** The frame of the tab bar, and of the selection bar that replaces it. */
 export function BottomBar({ role, children }: { role: 'tablist' | 'toolbar'; children: ReactNode }): ReactNode {
@@ -34,6 +37,7 @@ interface BottomBarItemProps {
 
 export function BottomBarItem({ icon, label, color, isSelected, isDisabled, onPress }: BottomBarItemProps): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useWindowDimensions().width < MIN_SCALED_LABEL_WIDTH ? 1 : COMPACT_MAX_FONT_SCALE;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'tab'}
@@ -44,7 +48,7 @@ export function BottomBarItem({ icon, label, color, isSelected, isDisabled, onPr
       style={[styles.item, isDisabled && styles.disabledItem]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="tab" color={color} align="center" numberOfLines={2} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <Text variant="tab" color={color} align="center" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
-import { getRowLabel, ROW_LAYOUT, RowContent, type RowContentProps } from './RowContent';
+import { getRowLabel, ROW_LAYOUT, RowContent, useHasRoomForLeading, type RowContentProps } from './RowContent';
 import { SPACING } from './theme/metrics';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,7 @@ interface RowProps extends RowContentProps {
 }
 
 export function Row({
+  leading,
   trailing,
   action,
   hasChevron,
@@ -28,10 +29,15 @@ export function Row({
   onLongPress,
   ...contentProps
 }: RowProps): ReactNode {
+  const hasRoomForLeading = useHasRoomForLeading();
   const style = [ROW_LAYOUT, styles.main, Boolean(action) && styles.mainBesideAction];
   const content = (
     <>
-      <RowContent {...contentProps} titleColor={isDisabled ? 'textSecondary' : contentProps.titleColor} />
+      <RowContent
+        {...contentProps}
+        leading={hasRoomForLeading && leading}
+        titleColor={isDisabled ? 'textSecondary' : contentProps.titleColor}
+      />
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="iconMuted" />}
     </>

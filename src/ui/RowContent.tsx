@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { joinNonEmpty } from '../domain/text';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
@@ -24,6 +24,15 @@ export const ROW_LAYOUT: ViewStyle = {
   paddingHorizontal: SPACING.lg,
   paddingVertical: 10,
 };
+
+/** The window width that a row with `leading` needs, per unit of font scale. */
+const MIN_WIDTH_WITH_LEADING = 200;
+
+/** Returns false when very large text needs the room of a decorative `leading`, or words would break. */
+export function useHasRoomForLeading(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= MIN_WIDTH_WITH_LEADING * fontScale;
+}
 
 /** Returns what a screen reader says for a row. */
 export function getRowLabel({ overline, title, subtitle }: RowContentProps): string {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from './Text';
-import { COMPACT_MAX_FONT_SCALE, READABLE_COLUMN, SPACING } from './theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from './theme/metrics';
 import { createStyleHook } from './theme/theme';
 
 /** Goes into the `children` of a `StackHeader`. */
@@ -43,7 +43,7 @@ export function StepIndicator({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  steps: { ...READABLE_COLUMN, flexDirection: 'row', gap: SPACING.xs },
+  steps: { flexDirection: 'row', gap: SPACING.xs },
   step: { flex: 1, gap: SPACING.sm },
   bar: { height: 4, borderRadius: 2, backgroundColor: colors.border },
   reachedBar: { backgroundColor: colors.accent },

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
-import { getRowLabel, ROW_LAYOUT, RowContent, type RowContentProps } from './RowContent';
+import { getRowLabel, ROW_LAYOUT, RowContent, useHasRoomForLeading, type RowContentProps } from './RowContent';
 import { useColors } from './theme/theme';
 
 const PENDING_VALUE_TIMEOUT_MS = 1500;
@@ -45,14 +45,16 @@ export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps): Reac
 }
 
 export function SwitchRow({
+  leading,
   isOn,
   isDisabled,
   onChange,
   ...contentProps
 }: RowContentProps & Omit<ToggleProps, 'label'>): ReactNode {
+  const hasRoomForLeading = useHasRoomForLeading();
   return (
     <View style={ROW_LAYOUT}>
-      <RowContent {...contentProps} />
+      <RowContent {...contentProps} leading={hasRoomForLeading && leading} />
       <View>
         <Toggle label={getRowLabel(contentProps)} isOn={isOn} isDisabled={isDisabled} onChange={onChange} />
       </View>

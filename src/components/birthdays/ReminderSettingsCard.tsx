@@ -11,8 +11,6 @@ import { IconCircle } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { SkeletonRow } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
-import { COMPACT_MAX_FONT_SCALE } from '../../ui/theme/metrics';
 import { useAppColorScheme } from '../../ui/theme/theme';
 import { useAction } from '../../ui/useAction';
 import { formatDaysBefore } from './formatBirthdays';
@@ -51,7 +49,6 @@ export function ReminderSettingsCard(): ReactNode {
       </Card>
     );
   }
-  const daysBeforeText = formatDaysBefore(settings.daysBefore);
   return (
     <Card>
       <Row
@@ -70,12 +67,7 @@ export function ReminderSettingsCard(): ReactNode {
       <Row
         leading={<IconCircle name="notifications" tone="purple" />}
         title={t('birthdays.settings.daysBefore')}
-        accessibilityLabel={`${t('birthdays.settings.daysBefore')}, ${daysBeforeText}`}
-        trailing={
-          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-            {daysBeforeText}
-          </Text>
-        }
+        subtitle={formatDaysBefore(settings.daysBefore)}
         hasChevron
         onPress={chooseDaysBefore.run}
       />

@@ -27,7 +27,7 @@ export function SectionIndex({ onSelect }: { onSelect: (sectionIndex: number) =>
   const stripPageYRef = useRef(0);
   const letterHeight = height / SECTION_TITLES.length;
   // A short strip, as in landscape, labels only every second or third position.
-  const labelInterval = Math.ceil((TYPOGRAPHY.tab.fontSize + 1) / letterHeight);
+  const labelInterval = Math.ceil(TYPOGRAPHY.tab.lineHeight / letterHeight);
 
   useEffect(() => () => clearTimeout(reportTimerRef.current), []);
 

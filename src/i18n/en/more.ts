@@ -5,7 +5,7 @@ export const more = {
   groupCount_one: '{{count, number}} group',
   groupCount_other: '{{count, number}} groups',
   birthdays: 'Birthdays',
-  birthdayCount: '{{count, number}} in the next 30 days',
+  birthdayCount: '{{count, number}} coming up',
   noBirthdays: 'None coming up',
   duplicates: 'Duplicates',
   duplicateCount: '{{count, number}} to review',

@@ -5,7 +5,7 @@ export const settings: Translation<typeof english> = {
   title: '设置',
   protection: '保护',
   deleteProtection: '删除保护',
-  deleteProtectionCaption: '删除超过 10 位联系人前需输入数量',
+  deleteProtectionCaption: '删除超过 10 人前需输入数量',
   retention: '回收站保留时间',
   dayCount_other: '{{count, number}} 天',
   shortenRetentionTitle: '只保留 {{count, number}} 天？',

@@ -39,7 +39,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {isLabelVisible && (
-        <Text variant="title" aria-hidden>
+        <Text variant="title" aria-hidden style={styles.label}>
           {label}
         </Text>
       )}
@@ -73,6 +73,7 @@ export function TextField({
 
 const useStyles = createStyleHook((colors) => ({
   field: { gap: SPACING.sm },
+  label: { paddingHorizontal: 2 },
   input: { ...INPUT_FONT, color: colors.text },
   multiline: { minHeight: 104, paddingTop: SPACING.md, textAlignVertical: 'top' },
 }));

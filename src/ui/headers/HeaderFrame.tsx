@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/metrics';
+import { READABLE_COLUMN, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 
 /** The surface of a header: `titleBar` under the status bar, and `children` below it. */
@@ -18,5 +18,5 @@ export function HeaderFrame({ titleBar, children }: { titleBar: ReactNode; child
 
 const useStyles = createStyleHook((colors) => ({
   frame: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
-  accessories: { gap: 10, paddingHorizontal: SPACING.lg, paddingBottom: 10 },
+  accessories: { ...READABLE_COLUMN, gap: 10, paddingHorizontal: SPACING.lg, paddingBottom: 10 },
 }));

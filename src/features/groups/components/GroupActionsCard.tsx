@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useExportContacts } from '../../../components/fileExport/useExportContacts';
 import type { ContactScope } from '../../../domain/book';
 import type { Group } from '../../../domain/group';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { Card } from '../../../ui/Card';
-import { RoundAction } from '../../../ui/RoundAction';
-import { SPACING } from '../../../ui/theme/metrics';
+import { RoundAction, RoundActionRow } from '../../../ui/RoundAction';
 import { useAction } from '../../../ui/useAction';
 
 /** The actions on all members of `group`. */
@@ -18,7 +16,7 @@ export function GroupActionsCard({ group }: { group: Group }): ReactNode {
   const scope: ContactScope = { kind: 'group', bookId: group.bookId, groupId: group.id };
   return (
     <Card variant="padded">
-      <View style={styles.actions}>
+      <RoundActionRow>
         <RoundAction
           icon="send"
           tone="primary"
@@ -43,9 +41,7 @@ export function GroupActionsCard({ group }: { group: Group }): ReactNode {
           label={t('selection.export')}
           onPress={() => exportContacts.run(scope)}
         />
-      </View>
+      </RoundActionRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginHorizontal: -SPACING.sm } });

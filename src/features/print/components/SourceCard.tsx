@@ -50,7 +50,7 @@ export function SourceCard({ source, partIndex, onChangePart, onChangeScope }: S
       <Row
         leading={<BookCover book={book} width={32} />}
         title={scope.kind === 'selection' ? t('print.source.selection') : source.title}
-        subtitle={joinNonEmpty([countText, scope.kind === 'book' ? '' : book.name], ' · ')}
+        subtitle={joinNonEmpty([countText, scope.kind === 'book' ? '' : book.name], ' • ')}
         maxLineCount={2}
         action={
           <TextButton

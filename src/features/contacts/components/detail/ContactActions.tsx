@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { describeEntry } from '../../../../components/contactFields';
 import { ContactQrSheet } from '../../../../components/fileExport/ContactQrSheet';
 import type { Contact } from '../../../../domain/contact';
 import { useAppNavigation } from '../../../../navigation/navigation';
-import { RoundAction } from '../../../../ui/RoundAction';
+import { RoundAction, RoundActionRow } from '../../../../ui/RoundAction';
 import { useSheets } from '../../../../ui/sheets/useSheets';
-import { SPACING } from '../../../../ui/theme/metrics';
 import { useAction } from '../../../../ui/useAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { buildCallUrl, buildMailUrl, buildSmsUrl } from '../../services/contactUrls';
@@ -43,7 +41,7 @@ export function ContactActions({ contact }: { contact: Contact }): ReactNode {
   }
 
   return (
-    <View style={styles.actions}>
+    <RoundActionRow>
       {CHANNELS.map((channel) => (
         <RoundAction
           key={channel.name}
@@ -56,10 +54,6 @@ export function ContactActions({ contact }: { contact: Contact }): ReactNode {
       ))}
       <RoundAction icon="swap-horiz" tone="warning" label={t('contacts.detail.transfer')} onPress={transferContact} />
       <RoundAction icon="qr-code" tone="purple" label={t('contacts.detail.qrCode')} onPress={showQrCode.run} />
-    </View>
+    </RoundActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
-});

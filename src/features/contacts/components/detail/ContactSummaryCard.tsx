@@ -11,8 +11,12 @@ import { Text } from '../../../../ui/Text';
 import { SPACING } from '../../../../ui/theme/metrics';
 import { ContactActions } from './ContactActions';
 
+/** A longer name is set in a smaller style. */
+const MAX_LARGE_NAME_LENGTH = 28;
+
 export function ContactSummaryCard({ contact }: { contact: Contact }): ReactNode {
   const summary = summarizeContact(contact);
+  const name = joinNonEmpty([contact.namePrefix, formatDisplayName(summary.displayName), contact.nameSuffix], ' ');
   const captions = [
     joinNonEmpty([contact.phoneticLastName, contact.phoneticMiddleName, contact.phoneticFirstName], ' '),
     contact.nickname && `“${contact.nickname}”`,
@@ -23,8 +27,8 @@ export function ContactSummaryCard({ contact }: { contact: Contact }): ReactNode
       <View style={styles.identity}>
         <ContactAvatar contact={summary} size={72} />
         <View style={styles.texts}>
-          <Text role="heading" variant="screenTitle" selectable>
-            {joinNonEmpty([contact.namePrefix, formatDisplayName(summary.displayName), contact.nameSuffix], ' ')}
+          <Text role="heading" variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'screenTitle'} selectable>
+            {name}
           </Text>
           {captions.filter(Boolean).map((caption, index) => (
             <Text key={index} variant="secondary" color="textSecondary">

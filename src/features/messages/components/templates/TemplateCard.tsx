@@ -9,7 +9,7 @@ import { IconButton } from '../../../../ui/IconButton';
 import { Row } from '../../../../ui/Row';
 import { Text } from '../../../../ui/Text';
 import { TextButton } from '../../../../ui/TextButton';
-import { SPACING } from '../../../../ui/theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../../ui/theme/metrics';
 import { useAction } from '../../../../ui/useAction';
 import { useTemplateMenu } from '../../hooks/useTemplateMenu';
 import { ChannelIcon } from '../ChannelIcon';
@@ -31,7 +31,13 @@ export function TemplateCard({ template }: { template: Template }): ReactNode {
         onLongPress={() => showMenu.run()}
       />
       <View style={styles.footer}>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.details}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.details}
+        >
           {joinNonEmpty([t(`messages.channels.${channel}`), subject], ' • ')}
         </Text>
         <TextButton
