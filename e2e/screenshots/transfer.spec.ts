@@ -1,7 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { captureScreen, getControl, openApp, openTab, pressControl } from '../support/app';
+import { captureScreen, fillField, getControl, openApp, openTab, pressControl } from '../support/app';
 
 const PEER_PATTERN = /^Device [A-Z0-9]{4}/;
+const PHOTO_DECODE_DELAY_MS = 500;
 
 /** Chromium can stop drawing a page that is behind another one, and a click waits for a frame. */
 async function pressOnPhone(...[page, name, role]: Parameters<typeof pressControl>) {
@@ -143,6 +144,7 @@ for (const [query, heading, name] of [
   ['off=bluetooth', 'Bluetooth is off', 'bluetooth-off'],
   ['deny=bluetooth', 'Allow Bluetooth', 'permission-denied'],
   ['off=location&os=android', 'Location is off', 'location-off'],
+  ['radio=unsupported', 'Bluetooth isn’t available', 'unsupported'],
 ] as const) {
   test(`the prompt for ${query}`, async ({ page }) => {
     await openTransfer(page, query);
@@ -155,6 +157,39 @@ test('a phone that cannot advertise', async ({ page }) => {
   await openTransfer(page, 'radio=noAdvertising');
   await pressControl(page, 'Receive', 'radio');
   await captureState(page, 'This phone can’t be made visible', 'cannot-advertise');
+});
+
+test('Receive on a phone without Bluetooth LE', async ({ page }) => {
+  await openTransfer(page, 'radio=unsupported');
+  await pressControl(page, 'Receive', 'radio');
+  await captureState(page, 'Bluetooth isn’t available', 'receive-unsupported');
+});
+
+test('no books, then an empty book', async ({ page }) => {
+  await openTransfer(page, 'fresh&deny=contacts');
+  await captureState(page, 'Nothing to send yet', 'no-books');
+  await openTab(page, 'Books');
+  await pressControl(page, 'Create an empty book');
+  await fillField(page, 'Book name', 'Choir');
+  await pressControl(page, 'Create');
+  await openTab(page, 'Transfer');
+  await expect(page.getByText(/^There are no contacts here to send/)).toBeVisible();
+  await captureScreen(page, 'transfer-empty-book');
+});
+
+test('preparing the photos', async ({ page: sender }) => {
+  await openTwoPhones(sender);
+  // A browser decodes the sample photos too quickly for a screenshot.
+  await sender.evaluate((delayMs) => {
+    const decodeImage = window.createImageBitmap.bind(window);
+    window.createImageBitmap = async (image: ImageBitmapSource) => {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return decodeImage(image);
+    };
+  }, PHOTO_DECODE_DELAY_MS);
+  await pressOnPhone(sender, PEER_PATTERN);
+  await expect(sender.getByText(/^Photo \d+ of/)).toBeVisible();
+  await captureState(sender, 'Getting ready', 'preparing');
 });
 
 test.describe('in Chinese and dark mode on a small phone', () => {

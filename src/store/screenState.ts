@@ -1,4 +1,5 @@
-import { createContext } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useLayoutEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { FlagStore } from '../platform/storage';
 import { useRequiredContext } from '../ui/useRequiredContext';
@@ -8,7 +9,7 @@ const ACTIVE_BOOK_FLAG = 'activeBookId';
 /** State that several screens share. */
 export interface ScreenState {
   activeBookId: string | null;
-  /** True while a selection bar takes the tab bar's place. */
+  /** Set through `useHiddenTabBar`. */
   isTabBarHidden: boolean;
   setActiveBookId: (bookId: string) => void;
   setTabBarHidden: (isHidden: boolean) => void;
@@ -32,4 +33,15 @@ export const ScreenStoreContext = createContext<StoreApi<ScreenState> | null>(nu
 
 export function useScreenState<TSelected>(select: (state: ScreenState) => TSelected): TSelected {
   return useStore(useRequiredContext(ScreenStoreContext, 'ScreenStoreContext'), select);
+}
+
+/** Hides the tab bar while the caller is mounted and its screen is focused. */
+export function useHiddenTabBar(): void {
+  const isFocused = useIsFocused();
+  const setTabBarHidden = useScreenState((state) => state.setTabBarHidden);
+  useLayoutEffect(() => {
+    if (!isFocused) return undefined;
+    setTabBarHidden(true);
+    return () => setTabBarHidden(false);
+  }, [isFocused, setTabBarHidden]);
 }

@@ -9,7 +9,7 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 

@@ -8,7 +8,7 @@ interface SectionProps {
   /** `label` is a quiet caption, `title` heads a group of inputs, and `heading` heads a part of the screen. */
   variant?: 'label' | 'title' | 'heading';
   trailing?: ReactNode;
-  /** A text button below the content. Its own height stands in for the space after the section. */
+  /** A text button below the content. Its own height replaces the gap after the section. */
   footer?: ReactNode;
   children?: ReactNode;
 }

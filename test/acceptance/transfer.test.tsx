@@ -4,10 +4,11 @@ import { putInRange } from '../../dev/fakes/radios';
 import { listPackages } from '../../src/database/transferPackages';
 import { preparePackage } from '../../src/features/transfer/services/preparePackage';
 import { recordSentPackage } from '../../src/features/transfer/services/sentHistory';
+import { buildVcard, encodeUtf8 } from '../contactFiles';
 import { seedBook } from '../factories';
 import { createAppElement, createPresetDevice, renderApp } from '../renderApp';
 import { readReceivedContent } from '../transfer/scenario';
-import { openTab, performAndFlush, pressControl } from '../userActions';
+import { openTab, performAndFlush, pressControl, toggleSwitch } from '../userActions';
 
 const CODE_PATTERN = /^\d{3} \d{3}$/;
 
@@ -93,6 +94,36 @@ describe('with two phones', () => {
     expect(await senderApp.findByText('Sent “Work” to Bo’s phone.')).toBeOnTheScreen();
     expect((await readReceivedContent(receiver)).contacts).toHaveLength(2);
   });
+
+  test('sends only the contacts that are picked under "Single contacts"', async () => {
+    const { receiver, senderApp, receiverApp } = await renderTwoApps();
+    await openTab('Transfer', senderApp);
+    await pressControl('Change what to send', 'button', senderApp);
+    await pressControl(/^Single contacts/, 'button', senderApp);
+    await pressControl(/^Dev Patel/, 'checkbox', senderApp);
+    await pressControl('Done', 'button', senderApp);
+
+    await choosePeer(senderApp);
+    await pressControl('Codes match', 'button', senderApp);
+    await pressControl('Accept', 'button', receiverApp);
+
+    await senderApp.findByText('Sent 1 contact to Bo’s phone.');
+    expect((await readReceivedContent(receiver)).contacts).toMatchObject([{ firstName: 'Dev' }]);
+  });
+
+  test('closes the stop confirmation when the transfer completes behind it', async () => {
+    const { senderApp, receiverApp } = await renderTwoApps();
+    await openTab('Transfer', senderApp);
+    await choosePeer(senderApp);
+    await pressControl('Accept', 'button', receiverApp);
+    await pressControl('Close', 'button', receiverApp);
+    await receiverApp.findByText('Stop the transfer?');
+
+    await pressControl('Codes match', 'button', senderApp);
+
+    expect(await receiverApp.findByText('Transfer completed')).toBeOnTheScreen();
+    expect(receiverApp.queryByText('Stop the transfer?')).toBeNull();
+  });
 });
 
 describe('with one phone', () => {
@@ -151,7 +182,41 @@ describe('with one phone', () => {
     await waitFor(() => expect(getActivity()).toEqual([false, false]));
   });
 
-  test('shows a transfer that a restart cut as failed', async () => {
+  test('"Send as a file instead" shares the book without the photos that are turned off', async () => {
+    const { documents } = await renderTransferTab();
+    await toggleSwitch(/^Include photos/);
+
+    await pressControl('Send as a file instead');
+    await pressControl(/^Message or share/);
+
+    await waitFor(() => expect(documents.sharedFiles).toMatchObject([{ name: 'Work.abook' }]));
+    const { contacts } = JSON.parse(new TextDecoder().decode(documents.sharedFiles[0].bytes));
+    expect(contacts).toMatchObject([{ firstName: 'Clara' }, { firstName: 'Dev' }]);
+    expect(contacts[0]).not.toHaveProperty('photo');
+  });
+
+  test('"Import a file instead" opens the import flow for the picked file', async () => {
+    const { documents } = await renderTransferTab();
+    documents.queuePickedFile({ name: 'Choir.vcf', bytes: encodeUtf8(buildVcard('FN:Kim Park')) });
+    await pressControl('Receive', 'radio');
+
+    await pressControl('Import a file instead');
+
+    expect(await screen.findByRole('button', { name: 'Import 1 contact' })).toBeOnTheScreen();
+  });
+
+  test('offers no scan for an empty book', async () => {
+    const device = await createPresetDevice();
+    await seedBook(device);
+    await renderApp(device);
+
+    await openTab('Transfer');
+
+    await screen.findByText(/^There are no contacts here to send/);
+    expect(screen.queryByText('Nearby devices')).toBeNull();
+  });
+
+  test('shows a transfer that a restart interrupted as failed', async () => {
     const { sender, book } = await createSender();
     const request = { scope: { kind: 'book', bookId: book.id }, includePhotos: true, includeNotes: true } as const;
     const { offer } = await preparePackage(sender, request, 'Ann’s phone');

@@ -22,13 +22,13 @@ export function useGroupActions(): GroupActions {
   const { showToast } = useToasts();
 
   async function promptNewGroup(bookId: string, memberIds: readonly string[] = []): Promise<boolean> {
-    const takenNames = (await listGroups(services.database, bookId)).map((group) => group.name);
+    const existingNames = (await listGroups(services.database, bookId)).map((group) => group.name);
     const count = memberIds.length;
     const chosenName = await promptText({
       title: t('groups.newGroup'),
       label: t('groups.groupName'),
       confirmLabel: t('common.create'),
-      validate: (name) => validateGroupName(name, takenNames),
+      validate: (name) => validateGroupName(name, existingNames),
       async onSubmit(name) {
         const groupId = await createGroup(services, bookId, name, memberIds);
         const message = count > 0 ? t('groups.added', { count, name }) : t('groups.created', { name });

@@ -1,41 +1,27 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import { useAppNavigation } from '../../navigation/navigation';
-import { useScreenState } from '../../store/screenState';
+import { useBackOverride } from '../../navigation/useBackOverride';
+import { useHiddenTabBar } from '../../store/screenState';
 import { useServices } from '../../store/services';
 import { BottomBar, BottomBarItem } from '../../ui/BottomBar';
 import { useAction } from '../../ui/useAction';
 import { useSelectionActions, type SelectionTarget } from './useSelectionActions';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
-/** Makes Android Back and the iOS back swipe call `onBack` instead of leaving the screen. */
-function useBackOverride(onBack: () => void): void {
-  const { system } = useServices();
-  const navigation = useAppNavigation();
-  useEffect(() => system.onBackButton(onBack), [system, onBack]);
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) onBack();
-    else navigation.dispatch(action);
-  });
-}
-
 /** While it is mounted, it replaces the tab bar, and going back ends the selection. */
 export function SelectionBar({ bookId, selectionStore }: SelectionTarget): ReactNode {
-  const setTabBarHidden = useScreenState((state) => state.setTabBarHidden);
+  const { system } = useServices();
+  const { endSelection } = selectionStore.getState();
   const isEmpty = useStore(selectionStore, (state) => state.selectedIds.size === 0);
   const { barActions, runAction } = useSelectionActions({ bookId, selectionStore });
   const pressAction = useAction(runAction);
-  useBackOverride(selectionStore.getState().endSelection);
 
-  useLayoutEffect(() => {
-    // An open keyboard would cover the bar.
-    Keyboard.dismiss();
-    setTabBarHidden(true);
-    return () => setTabBarHidden(false);
-  }, [setTabBarHidden]);
+  useHiddenTabBar();
+  useBackOverride(true, endSelection);
+  // On a tab's first screen, Android Back removes no screen, so `useBackOverride` does not see it.
+  useEffect(() => system.onBackButton(endSelection), [system, endSelection]);
+  // An open keyboard would cover the bar.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomBar role="toolbar">

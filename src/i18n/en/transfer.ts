@@ -35,7 +35,7 @@ export const transfer = {
     slowEstimate: 'About {{duration}} over Bluetooth, faster on shared Wi-Fi',
     largeEstimate:
       'This is over 50 MB, about {{duration}} over Bluetooth. Put both phones on the same Wi-Fi, or leave out the photos.',
-    empty: 'There are no contacts here to send.',
+    empty: 'There are no contacts here to send. Add some, or choose another book.',
     asFile: 'Send as a file instead',
   },
   scope: {

@@ -30,7 +30,7 @@ export const transfer: Translation<typeof english> = {
     estimate: '通过蓝牙约需 {{duration}}',
     slowEstimate: '通过蓝牙约需 {{duration}}，连接同一 Wi-Fi 会更快',
     largeEstimate: '内容超过 50 MB，通过蓝牙约需 {{duration}}。建议让两部手机连接同一 Wi-Fi，或不发送照片。',
-    empty: '这里没有可发送的联系人。',
+    empty: '这里没有可发送的联系人。请先添加，或选择其他通讯录。',
     asFile: '改用文件发送',
   },
   scope: {

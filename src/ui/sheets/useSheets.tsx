@@ -6,7 +6,7 @@ import { runJobInSheet } from './ProgressSheet';
 import { PromptSheet, type TextPrompt } from './PromptSheet';
 import type { SheetHeadingProps } from './SheetHeading';
 import { useOpenSheet } from './SheetProvider';
-import type { OpenSheet } from './sheetStore';
+import type { OpenSheet, SheetOptions } from './sheetStore';
 
 export interface SheetAction extends OptionAppearance {
   run: () => unknown;
@@ -14,7 +14,7 @@ export interface SheetAction extends OptionAppearance {
 
 export interface Sheets {
   openSheet: OpenSheet;
-  askConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  askConfirmation: (confirmation: Confirmation, options?: SheetOptions) => Promise<boolean>;
   promptText: (prompt: TextPrompt) => Promise<string | undefined>;
   chooseOption: <TValue>(list: OptionList<TValue>) => Promise<TValue | undefined>;
   /** Resolves after the chosen action has run, and rejects with its error. */
@@ -29,8 +29,8 @@ function createSheets(openSheet: OpenSheet): Sheets {
   return {
     openSheet,
     chooseOption,
-    askConfirmation: async (confirmation) =>
-      (await openSheet<boolean>((close) => <ConfirmSheet {...confirmation} onClose={close} />)) ?? false,
+    askConfirmation: async (confirmation, options) =>
+      (await openSheet<boolean>((close) => <ConfirmSheet {...confirmation} onClose={close} />, options)) ?? false,
     promptText: (prompt) => openSheet((close) => <PromptSheet {...prompt} onClose={close} />),
     async showActions({ actions, ...heading }) {
       const chosenAction = await chooseOption({

@@ -61,7 +61,7 @@ export const DARK_COLORS: Colors = {
   toast: '#38383A',
 };
 
-/** The colors that come with a tint to stand on. */
+/** The colors that have a matching `Tint` background. */
 export const TONES = ['primary', 'success', 'warning', 'purple', 'indigo', 'danger'] as const;
 export type Tone = (typeof TONES)[number];
 

@@ -1,6 +1,7 @@
 import { listReminderMonthDayKeys } from '../../../database/birthdays';
 import { computeReminderSchedule, type Reminder } from '../../../domain/reminders/computeReminderSchedule';
 import { i18n } from '../../../i18n';
+import { formatDisplayName } from '../../../i18n/formatValues';
 import type { NotificationRequest } from '../../../platform/notifications';
 import type { OperatingSystem } from '../../../platform/system';
 import { readBirthdayGroups } from '../../../services/birthdays';
@@ -18,7 +19,7 @@ function formatTitle(personCount: number, daysBefore: number): string {
 
 /** The text has no age, because a yearly request repeats it unchanged. */
 function toReminderRequest({ id, trigger, displayNames }: Reminder, daysBefore: number): NotificationRequest {
-  const names = displayNames.map((displayName) => displayName || i18n.t('common.noName'));
+  const names = displayNames.map(formatDisplayName);
   const body = names.join(i18n.t('birthdays.notification.nameSeparator'));
   return { id, trigger, title: formatTitle(names.length, daysBefore), body };
 }

@@ -4,7 +4,7 @@ import { useContactAccess, useRequestContactAccess, useSyncError } from '../../.
 import { Banner } from '../../../ui/Banner';
 import { useAction } from '../../../ui/useAction';
 
-/** Says why the local book is not in step with the phone. It renders nothing while it is. */
+/** Says why the local book is out of sync with the phone. It renders nothing while sync works. */
 export function ContactAccessBanner(): ReactNode {
   const { t } = useTranslation();
   const { data: access, isError, refetch: restartSync } = useContactAccess();

@@ -6,16 +6,15 @@ import { createBook } from '../../../services/createBook';
 import { storeIncomingPhotos } from '../../../services/photos';
 import { useOpenBook } from '../../../store/books';
 import { useServices } from '../../../store/services';
-import { playHaptic } from '../../../ui/haptics';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
 
-interface ImportEndings {
+interface ImportActions {
   importAsNewBook: (name: string) => Promise<void>;
   previewMerge: (targetBookId: string) => Promise<void>;
 }
 
-export function useFinishImport(content: BookContent, fileName: string): ImportEndings {
+export function useFinishImport(content: BookContent, fileName: string): ImportActions {
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useAppNavigation();
@@ -28,7 +27,6 @@ export function useFinishImport(content: BookContent, fileName: string): ImportE
       const book = await runWithProgress(t('fileImport.importing'), (options) =>
         createBook(services, { ...content, name }, 'imported', options),
       );
-      playHaptic('success');
       showToast(t('fileImport.review.imported', { count: book.contactCount, name: book.name }));
       openBook(book.id);
     },

@@ -1,6 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAppNavigation } from '../../../navigation/navigation';
+import { useBackOverride } from '../../../navigation/useBackOverride';
 import type { ImportStep } from '../services/importSteps';
 
 interface HistoryEntry {
@@ -17,14 +16,10 @@ interface StepHistory {
 
 /** Makes the back arrow, Android Back and the iOS swipe return to the previous step before they leave the screen. */
 export function useStepHistory(firstStep: ImportStep): StepHistory {
-  const navigation = useAppNavigation();
   const [entry, setEntry] = useState<HistoryEntry>({ step: firstStep });
   const { previousEntry } = entry;
 
-  usePreventRemove(previousEntry !== undefined, ({ data: { action } }) => {
-    if (previousEntry && (action.type === 'GO_BACK' || action.type === 'POP')) setEntry(previousEntry);
-    else navigation.dispatch(action);
-  });
+  useBackOverride(previousEntry !== undefined, () => setEntry(previousEntry ?? entry));
 
   return {
     step: entry.step,

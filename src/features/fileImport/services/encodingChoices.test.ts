@@ -14,6 +14,6 @@ test.each([
 test.each([
   ['a late row', `${'Ann,1\n'.repeat(50_000)}\xd5\xc5,2`],
   ['a quoted-printable value', buildVcard('N;QUOTED-PRINTABLE:=D5=C5;;')],
-])('previews the letters in question in %s', (_, byteText) => {
+])('previews the non-ASCII values in %s', (_, byteText) => {
   expect(listEncodingChoices(encodeBytes(byteText), 'zh-CN')[0].previewLines).toEqual(['张']);
 });

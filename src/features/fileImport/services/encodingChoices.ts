@@ -47,7 +47,7 @@ function findPreviewLines(bytes: Uint8Array): Uint8Array[] {
     .map((line) => isomorphicEncode(line.replace(VCARD_HEADER_PATTERN, '').slice(0, PREVIEW_LINE_BYTE_COUNT)));
 }
 
-/** Keeps the values of `line` that have a letter in question. */
+/** Keeps the values of `line` that have a non-ASCII character. */
 function formatPreviewLine(line: string): string {
   return line
     .split(/[,;\t"]/)

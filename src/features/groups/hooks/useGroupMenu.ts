@@ -20,13 +20,13 @@ export function useGroupMenu(onDeleted?: () => void): (group: Group) => Promise<
 
   async function handleRename(group: Group): Promise<void> {
     const bookGroups = await listGroups(services.database, group.bookId);
-    const takenNames = bookGroups.filter(({ id }) => id !== group.id).map((otherGroup) => otherGroup.name);
+    const existingNames = bookGroups.filter(({ id }) => id !== group.id).map((otherGroup) => otherGroup.name);
     const name = await promptText({
       title: t('groups.renameTitle'),
       label: t('groups.groupName'),
       confirmLabel: t('common.save'),
       initialText: group.name,
-      validate: (newName) => validateGroupName(newName, takenNames),
+      validate: (newName) => validateGroupName(newName, existingNames),
       onSubmit: (newName) => renameGroup(services, group.id, newName),
     });
     if (name) showToast(t('groups.renamed', { name }), { undo: () => renameGroup(services, group.id, group.name) });

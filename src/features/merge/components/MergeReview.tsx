@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { hasMergeChanges } from '../../../services/mergeContent';
 import { useOpenBook } from '../../../store/books';
+import { useSelectionStore } from '../../../store/selection';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/headers/StackHeader';
@@ -24,18 +26,10 @@ export function MergeReview({
   const openBook = useOpenBook();
   const { book } = targetProps;
   const { planQuery, applyPlan, isApplying } = useMerge(book, documentPath);
-  const [keepBothIds, setKeepBothIds] = useState<ReadonlySet<string>>(new Set());
+  const { selectedIds: keepBothIds, toggleId: toggleKeepBoth } = useStore(useSelectionStore());
   const header = <StackHeader title={t('merge.title')} />;
   const targetCard = <MergeTargetCard {...targetProps} />;
   const plan = planQuery.data;
-
-  function toggleKeepBoth(contactId: string): void {
-    setKeepBothIds((previousIds) => {
-      const contactIds = new Set(previousIds);
-      if (!contactIds.delete(contactId)) contactIds.add(contactId);
-      return contactIds;
-    });
-  }
 
   if (!plan || !hasMergeChanges(plan)) {
     return (

@@ -5,6 +5,7 @@ import { useServices } from '../../../store/services';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { finishBulkSend } from '../services/bulkSendActions';
+import { listExitActions } from '../services/exitActions';
 import { formatUnfinishedSend } from '../services/formatMessages';
 
 /** Returns a function that offers to resume, keep or stop `send`. */
@@ -30,19 +31,7 @@ export function useUnfinishedSendMenu(): (send: BulkSend) => Promise<void> {
           icon: 'send',
           run: () => navigation.navigate('BulkSend', { shouldResume: true }),
         },
-        {
-          label: t('messages.unfinished.pause'),
-          description: t('messages.unfinished.pauseHint'),
-          icon: 'schedule',
-          run: () => undefined,
-        },
-        {
-          label: t('messages.unfinished.stop'),
-          description: t('messages.unfinished.stopHint'),
-          icon: 'stop',
-          tone: 'danger',
-          run: stopSend,
-        },
+        ...listExitActions({ onPause: () => undefined, onStop: stopSend }),
       ],
     });
   };

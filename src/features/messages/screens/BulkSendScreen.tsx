@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useReducer, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { Message } from '../../../domain/messages/template';
-import { useAppNavigation, type ScreenProps } from '../../../navigation/navigation';
+import type { ScreenProps } from '../../../navigation/navigation';
 import type { FlowRoutes } from '../../../navigation/routes';
+import { useBackOverride } from '../../../navigation/useBackOverride';
 import { useDatabaseQuery } from '../../../store/queries';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
@@ -20,11 +20,7 @@ import { createFlowState, getBatchMessage, reduceFlowState } from '../services/f
 import { batchMessageSchema, messageSchema } from '../services/messageSchemas';
 import { getInitialChoice, readSendOptions, type SendOptions } from '../services/sendOptions';
 
-/** Dispatched by the header's arrow, Android Back and the iOS swipe. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
 function BulkSendFlow({ params, options }: { params: FlowRoutes['BulkSend']; options: SendOptions }): ReactNode {
-  const navigation = useAppNavigation();
   const [state, dispatch] = useReducer(reduceFlowState, params, createFlowState);
   // The steps' input is held here, so that it survives a visit to another step.
   const initialChoice = getInitialChoice(options, params);
@@ -35,10 +31,7 @@ function BulkSendFlow({ params, options }: { params: FlowRoutes['BulkSend']; opt
 
   const isFirstStep = state.step === createFlowState(params).step;
   useDiscardGuard(isFirstStep && Boolean(dirtyFields.subject || dirtyFields.body));
-  usePreventRemove(state.previousState !== undefined, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) dispatch({ type: 'backRequested' });
-    else navigation.dispatch(action);
-  });
+  useBackOverride(state.previousState !== undefined, () => dispatch({ type: 'backRequested' }));
 
   switch (state.step) {
     case 'recipients':
@@ -68,7 +61,7 @@ function BulkSendFlow({ params, options }: { params: FlowRoutes['BulkSend']; opt
 
 export function BulkSendScreen({ route: { params } }: ScreenProps<'BulkSend'>): ReactNode {
   const optionsQuery = useDatabaseQuery(['sendOptions'], readSendOptions, { gcTime: 0 });
-  // Once the options are loaded the flow stays, whatever a later read returns.
+  // `data` outlives a failed refetch, so the flow stays mounted.
   if (optionsQuery.data) return <BulkSendFlow params={params} options={optionsQuery.data} />;
   return (
     <Screen header={<FlowHeader step={createFlowState(params).step} />}>

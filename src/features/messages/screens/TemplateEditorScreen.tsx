@@ -66,7 +66,7 @@ function TemplateEditor({
 function StoredTemplateEditor({ templateId }: { templateId: string }): ReactNode {
   const { t } = useTranslation();
   const templateQuery = useTemplate(templateId);
-  // Once the template is loaded the form stays, whatever a later read returns.
+  // `data` outlives a failed refetch, so the form stays mounted.
   if (templateQuery.data !== undefined) {
     return <TemplateEditor templateId={templateId} initialContent={templateQuery.data ?? EMPTY_CONTENT} />;
   }

@@ -25,7 +25,7 @@ export function StorageCard(): ReactNode {
         leading={<IconCircle name="move-to-inbox" tone="indigo" />}
         title={t('more.received')}
         subtitle={t('more.receivedCaption')}
-        accessibilityLabel={`${t('more.received')}, ${unreadText}`}
+        accessibilityLabel={unreadCount > 0 ? `${t('more.received')}, ${unreadText}` : undefined}
         trailing={unreadCount > 0 && <Badge label={unreadText} />}
         hasChevron
         onPress={() => navigation.navigate('Received')}

@@ -49,14 +49,19 @@ interface PrintPaneProps {
 
 export function PrintPane({ header, source, options, onChangeScope }: PrintPaneProps): ReactNode {
   const { t } = useTranslation();
-  const [chosenPartIndex, setPartIndex] = useState(0);
+  const [chosenPartIndex, setChosenPartIndex] = useState(0);
   const partIndex = chosenPartIndex < source.parts.length ? chosenPartIndex : 0;
   const documentState = useDirectoryDocument(source, partIndex, options);
   const hasContacts = source.contactCount > 0;
   return (
     <Screen header={header} footer={hasContacts && <PrintButtons document={documentState.documentQuery.data} />}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <SourceCard source={source} partIndex={partIndex} onChangePart={setPartIndex} onChangeScope={onChangeScope} />
+        <SourceCard
+          source={source}
+          partIndex={partIndex}
+          onChangePart={setChosenPartIndex}
+          onChangeScope={onChangeScope}
+        />
         {hasContacts ? (
           <PagePreview {...documentState} />
         ) : (

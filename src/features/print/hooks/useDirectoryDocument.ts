@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useBookQuery } from '../../../store/queries';
+import { getScopeKey } from '../../../store/scopeKey';
 import { buildDirectoryDocument, type DirectoryDocument } from '../services/directoryDocument';
 import type { PrintOptions } from '../services/printOptions';
 import type { PrintSource } from '../services/printSource';
@@ -22,7 +23,7 @@ export function useDirectoryDocument(
   const [photoProgress, setPhotoProgress] = useState<DirectoryDocumentState['photoProgress']>(null);
   const documentQuery = useBookQuery(
     source.book,
-    ['directoryDocument', source.scope, partIndex, options],
+    ['directoryDocument', getScopeKey(source.scope), partIndex, options],
     (context, { signal }) =>
       buildDirectoryDocument(
         context,

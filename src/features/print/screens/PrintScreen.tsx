@@ -1,7 +1,7 @@
-import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useDatabaseQuery } from '../../../store/queries';
+import { getScopeKey } from '../../../store/scopeKey';
 import { useServices } from '../../../store/services';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
@@ -16,7 +16,8 @@ export function PrintScreen({ route }: ScreenProps<'Print'>): ReactNode {
   const { system } = useServices();
   const [scope, setScope] = useState(route.params.scope);
   const [options, setOptions] = useState(() => getDefaultPrintOptions(system.getLocale().regionCode));
-  const sourceQuery = useDatabaseQuery(['printSource', scope], (context) => readPrintSource(context, scope), {
+  const scopeKey = getScopeKey(scope);
+  const sourceQuery = useDatabaseQuery(['printSource', scopeKey], (context) => readPrintSource(context, scope), {
     gcTime: 0,
   });
   const pickScope = useScopePicker(route.params.scope);
@@ -32,7 +33,7 @@ export function PrintScreen({ route }: ScreenProps<'Print'>): ReactNode {
   }
   return (
     <PrintPane
-      key={hashKey([scope])}
+      key={scopeKey}
       header={header}
       source={sourceQuery.data}
       options={options}

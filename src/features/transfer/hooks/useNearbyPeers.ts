@@ -5,14 +5,14 @@ import { getDeviceLink } from '../services/deviceLink';
 import { useBluetoothTask, type BluetoothTask } from './useBluetoothTask';
 
 const HAS_SCANNED_FLAG = 'hasScannedForPeers';
-const NO_PEERS_DELAY_MS = 10_000;
+const SCAN_TIMEOUT_MS = 10_000;
 
 interface NearbyPeers extends BluetoothTask {
   peers: Peer[];
   /** True until the user first asks for a scan, so that opening the screen raises no permission prompt. */
   needsConsent: boolean;
-  /** True once the scan has run for long enough to find any receiver in range. */
-  hasScannedLongEnough: boolean;
+  /** True after `SCAN_TIMEOUT_MS`, by when any receiver in range is found. The scan continues. */
+  hasScanTimedOut: boolean;
   giveConsent: () => void;
 }
 
@@ -21,7 +21,7 @@ export function useNearbyPeers(): NearbyPeers {
   const { flags, bleCentral } = services;
   const [hasConsent, setHasConsent] = useState<boolean | null>(null);
   const [peers, setPeers] = useState<Peer[]>([]);
-  const [hasScannedLongEnough, setHasScannedLongEnough] = useState(false);
+  const [hasScanTimedOut, setHasScanTimedOut] = useState(false);
 
   useEffect(() => {
     flags.getFlag(HAS_SCANNED_FLAG).then(
@@ -33,12 +33,12 @@ export function useNearbyPeers(): NearbyPeers {
   const startDiscovery = useCallback(
     (onError: (error: unknown) => void) => {
       const stopDiscovery = getDeviceLink(services).discover({ onPeers: setPeers, onError });
-      const timer = setTimeout(() => setHasScannedLongEnough(true), NO_PEERS_DELAY_MS);
+      const timer = setTimeout(() => setHasScanTimedOut(true), SCAN_TIMEOUT_MS);
       return () => {
         stopDiscovery();
         clearTimeout(timer);
         setPeers([]);
-        setHasScannedLongEnough(false);
+        setHasScanTimedOut(false);
       };
     },
     [services],
@@ -51,5 +51,5 @@ export function useNearbyPeers(): NearbyPeers {
   }
 
   const task = useBluetoothTask(bleCentral, hasConsent === true, startDiscovery);
-  return { ...task, peers, hasScannedLongEnough, needsConsent: hasConsent === false, giveConsent };
+  return { ...task, peers, hasScanTimedOut, needsConsent: hasConsent === false, giveConsent };
 }

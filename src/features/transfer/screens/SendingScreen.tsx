@@ -10,7 +10,7 @@ import { Screen } from '../../../ui/Screen';
 import { SendingBody } from '../components/send/SendingBody';
 import { SendingFooter } from '../components/send/SendingFooter';
 import { useKeepAwake } from '../hooks/useKeepAwake';
-import { useStopConfirmation } from '../hooks/useStopConfirmation';
+import { useTransferStopConfirmation } from '../hooks/useTransferStopConfirmation';
 import { createSendFlow } from '../services/sendFlow';
 
 export function SendingScreen({ navigation, route }: ScreenProps<'Sending'>): ReactNode {
@@ -18,10 +18,10 @@ export function SendingScreen({ navigation, route }: ScreenProps<'Sending'>): Re
   const { t } = useTranslation();
   const services = useServices();
   const { deviceName } = useDeviceName();
-  const confirmStop = useStopConfirmation();
   const [flow] = useState(() => createSendFlow(services, request, peer, deviceName));
   const state = useStore(flow.store);
   const hasEnded = state.stage === 'completed' || state.stage === 'failed';
+  const confirmStop = useTransferStopConfirmation(!hasEnded);
   const title = t(hasEnded ? 'common.tabs.Transfer' : 'transfer.sending.title');
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useId, useState, type Dispatch, type ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ContactScope } from '../../../../domain/book';
 import { canSendInBatches, getDefaultMode } from '../../../../domain/messages/bulkSend';
@@ -7,6 +7,7 @@ import type { TemplateContent } from '../../../../domain/messages/template';
 import { formatNumber } from '../../../../i18n/formatValues';
 import { readScopeContent } from '../../../../services/scopeContent';
 import { useDatabaseQuery } from '../../../../store/queries';
+import { getScopeKey } from '../../../../store/scopeKey';
 import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
@@ -93,10 +94,9 @@ function PlanPreview({ plan, message, dispatch }: PreviewProps & { plan: Recipie
   );
 }
 
-/** `scope` and `message` must not change while this is mounted. */
 export function PreviewStep({ scope, message, dispatch }: PreviewProps & { scope: ContactScope }): ReactNode {
   const planQuery = useDatabaseQuery(
-    ['recipientPlan', useId()],
+    ['recipientPlan', getScopeKey(scope), message.channel],
     async (context, options) => {
       const { contacts } = await readScopeContent(context, scope, options);
       return planRecipients(contacts, message.channel, options);

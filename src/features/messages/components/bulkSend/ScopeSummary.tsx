@@ -1,19 +1,19 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactAvatar } from '../../../../components/ContactAvatar';
 import { listContactsByIds, listScopeContactIds } from '../../../../database/contactLists';
 import type { ContactScope } from '../../../../domain/book';
 import { formatDisplayName } from '../../../../i18n/formatValues';
 import { useDatabaseQuery } from '../../../../store/queries';
+import { getScopeKey } from '../../../../store/scopeKey';
 import { Card } from '../../../../ui/Card';
 import { Row } from '../../../../ui/Row';
 import { SkeletonRow } from '../../../../ui/Skeleton';
 
-/** Shows "Ann Lee and 149 others". `scope` must not change while this is mounted. */
+/** Shows "Ann Lee and 149 others". */
 export function ScopeSummary({ scope }: { scope: ContactScope }): ReactNode {
   const { t } = useTranslation();
-  // `scope` may hold 100,000 ids, which is too many to hash on each render.
-  const { data, isPending } = useDatabaseQuery(['scopeSummary', useId()], async ({ database }) => {
+  const { data, isPending } = useDatabaseQuery(['scopeSummary', getScopeKey(scope)], async ({ database }) => {
     const contactIds = await listScopeContactIds(database, scope);
     const [firstContact] = await listContactsByIds(database, contactIds.slice(0, 1));
     return { firstContact, otherCount: contactIds.length - 1 };

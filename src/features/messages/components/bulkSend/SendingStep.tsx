@@ -9,6 +9,7 @@ import { Screen, ScrollBody } from '../../../../ui/Screen';
 import { useSheets } from '../../../../ui/sheets/useSheets';
 import { useAction } from '../../../../ui/useAction';
 import { finishBulkSend } from '../../services/bulkSendActions';
+import { listExitActions } from '../../services/exitActions';
 import type { FlowEvent } from '../../services/flowState';
 import { DeliveryDetails } from './DeliveryDetails';
 import { FlowHeader } from './FlowHeader';
@@ -30,21 +31,7 @@ export function SendingStep({ dispatch }: { dispatch: Dispatch<FlowEvent> }): Re
   const showLeaveMenu = useAction(() =>
     showActions({
       title: t('messages.unfinished.title'),
-      actions: [
-        {
-          label: t('messages.unfinished.pause'),
-          description: t('messages.unfinished.pauseHint'),
-          icon: 'schedule',
-          run: navigation.goBack,
-        },
-        {
-          label: t('messages.unfinished.stop'),
-          description: t('messages.unfinished.stopHint'),
-          icon: 'stop',
-          tone: 'danger',
-          run: finishSend,
-        },
-      ],
+      actions: listExitActions({ onPause: navigation.goBack, onStop: finishSend }),
     }),
   );
 

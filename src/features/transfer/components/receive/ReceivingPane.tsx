@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../../navigation/navigation';
-import { useScreenState } from '../../../../store/screenState';
+import { useHiddenTabBar } from '../../../../store/screenState';
 import { useServices } from '../../../../store/services';
 import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
@@ -10,7 +10,7 @@ import { StackHeader } from '../../../../ui/headers/StackHeader';
 import { Screen } from '../../../../ui/Screen';
 import { ConfirmButtons } from '../../../../ui/sheets/ConfirmButtons';
 import { useAction } from '../../../../ui/useAction';
-import { useStopConfirmation } from '../../hooks/useStopConfirmation';
+import { useTransferStopConfirmation } from '../../hooks/useTransferStopConfirmation';
 import type { ReceiveFlow, ReceiveState } from '../../services/receiveFlow';
 import { formatPackageName } from '../../services/transferText';
 import { CodePanel } from '../CodePanel';
@@ -81,9 +81,8 @@ function ReceivingFooter({ flow, state }: ReceivingPaneProps): ReactNode {
 export function ReceivingPane({ flow, state }: ReceivingPaneProps): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
-  const setTabBarHidden = useScreenState((screenState) => screenState.setTabBarHidden);
-  const confirmStop = useStopConfirmation();
   const hasEnded = state.stage === 'completed' || state.stage === 'failed';
+  const confirmStop = useTransferStopConfirmation(!hasEnded);
   const title = t(hasEnded ? 'common.tabs.Transfer' : 'transfer.receiving.title');
   const { run: closePane } = useAction(async () => {
     if (hasEnded) flow.dismissResult();
@@ -91,12 +90,7 @@ export function ReceivingPane({ flow, state }: ReceivingPaneProps): ReactNode {
   });
 
   useFocusEffect(useCallback(() => system.onBackButton(closePane), [system, closePane]));
-  useFocusEffect(
-    useCallback(() => {
-      setTabBarHidden(true);
-      return () => setTabBarHidden(false);
-    }, [setTabBarHidden]),
-  );
+  useHiddenTabBar();
 
   return (
     <Screen

@@ -16,11 +16,6 @@ import { formatPeerTag } from '../../services/transferText';
 import { BluetoothPrompt } from '../BluetoothPrompt';
 import { NoticeCard } from '../NoticeCard';
 
-interface PeerSectionProps {
-  isDisabled: boolean;
-  onSelect: (peer: Peer) => void;
-}
-
 function ScanIndicator(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -33,9 +28,9 @@ function ScanIndicator(): ReactNode {
   );
 }
 
-export function PeerSection({ isDisabled, onSelect }: PeerSectionProps): ReactNode {
+export function PeerSection({ onSelect }: { onSelect: (peer: Peer) => void }): ReactNode {
   const { t } = useTranslation();
-  const { peers, status, retry, needsConsent, giveConsent, hasScannedLongEnough } = useNearbyPeers();
+  const { peers, status, retry, needsConsent, giveConsent, hasScanTimedOut } = useNearbyPeers();
 
   function renderContent(): ReactNode {
     if (needsConsent) {
@@ -50,7 +45,7 @@ export function PeerSection({ isDisabled, onSelect }: PeerSectionProps): ReactNo
       );
     }
     if (status.stage === 'failed') return <BluetoothPrompt error={status.error} onRetry={retry} />;
-    if (peers.length === 0 && hasScannedLongEnough) {
+    if (peers.length === 0 && hasScanTimedOut) {
       return (
         <NoticeCard icon="radar" title={t('transfer.peers.noneTitle')} message={t('transfer.peers.noneMessage')} />
       );
@@ -66,7 +61,6 @@ export function PeerSection({ isDisabled, onSelect }: PeerSectionProps): ReactNo
               title={formatPeerTag(peer.advertisementId)}
               subtitle={t(`transfer.peers.proximity.${peer.proximity}`)}
               hasChevron
-              isDisabled={isDisabled}
               onPress={() => onSelect(peer)}
             />
           ))}

@@ -5,6 +5,7 @@ import type { AddressBook, ContactScope } from '../../../../domain/book';
 import type { PackageRequest } from '../../../../domain/transferPackage';
 import { useAppNavigation } from '../../../../navigation/navigation';
 import { useBookQuery } from '../../../../store/queries';
+import { getScopeKey } from '../../../../store/scopeKey';
 import { QueryView } from '../../../../ui/QueryView';
 import { ScrollBody } from '../../../../ui/Screen';
 import { estimateScope } from '../../services/estimates';
@@ -25,10 +26,15 @@ export function SendPanel({ book, scope, onChangeScope }: SendPanelProps): React
   const isFocused = useIsFocused();
   const [chosenOptions, setChosenOptions] = useState<Partial<PackageRequest>>({});
   const request = { scope, includePhotos: scope.kind !== 'selection', includeNotes: true, ...chosenOptions };
-  const estimateQuery = useBookQuery(book, ['transferEstimate', scope], (context) => estimateScope(context, scope), {
-    enabled: isFocused,
-    placeholderData: keepPreviousData,
-  });
+  const estimateQuery = useBookQuery(
+    book,
+    ['transferEstimate', getScopeKey(scope)],
+    (context) => estimateScope(context, scope),
+    {
+      enabled: isFocused,
+      placeholderData: keepPreviousData,
+    },
+  );
 
   return (
     <QueryView query={estimateQuery}>
@@ -41,11 +47,12 @@ export function SendPanel({ book, scope, onChangeScope }: SendPanelProps): React
             onChangeOptions={(options) => setChosenOptions({ ...chosenOptions, ...options })}
             onChangeScope={onChangeScope}
           />
-          <PeerSection
-            isDisabled={estimate.contactCount === 0}
-            onSelect={(peer) => navigation.navigate('Sending', { request, peer })}
-          />
-          {estimate.contactCount > 0 && <SendAsFileButton request={request} />}
+          {estimate.contactCount > 0 && (
+            <>
+              <PeerSection onSelect={(peer) => navigation.navigate('Sending', { request, peer })} />
+              <SendAsFileButton request={request} />
+            </>
+          )}
           <DeviceNameCard />
           <SentHistory />
         </ScrollBody>

@@ -4,7 +4,7 @@ import { useServices } from '../../../store/services';
 import { useAction } from '../../../ui/useAction';
 
 /** Starts the import flow for each file that another app opens with this one. */
-export function OpenedFileListener(): ReactNode {
+export function FileImportLifecycle(): ReactNode {
   const { documents } = useServices();
   const { run: startImport } = useAction(useStartImport());
   useEffect(() => documents.onFileOpened(startImport), [documents, startImport]);
