@@ -1,4 +1,5 @@
 import { LIST_FIELD_NAMES, type ContactData, type RepeatableFieldName } from '../domain/contact';
+import { NON_SMS_LABELS } from '../domain/labels';
 import { formatAddress } from '../domain/names';
 import { i18n } from '../i18n';
 import { formatCalendarDate } from '../i18n/formatDates';
@@ -24,6 +25,7 @@ export interface DisplayedEntry {
   text: string;
   /** The stored value, or the one-line form of an address. */
   value: string;
+  canReceiveSms: boolean;
 }
 
 export function describeEntry(fieldName: RepeatableFieldName, label: string, value: string): DisplayedEntry {
@@ -31,7 +33,15 @@ export function describeEntry(fieldName: RepeatableFieldName, label: string, val
   if (fieldName === 'phones') text = formatPhone(value);
   if (fieldName === 'dates') text = formatCalendarDate(value);
   const icon = fieldName === 'phones' && label === 'mobile' ? 'smartphone' : ICON_BY_FIELD[fieldName];
-  return { fieldName, icon, label: formatLabel(label) || i18n.t(`fields.names.${fieldName}`), text, value };
+  const canReceiveSms = fieldName === 'phones' && !NON_SMS_LABELS.includes(label);
+  return {
+    fieldName,
+    icon,
+    label: formatLabel(label) || i18n.t(`fields.names.${fieldName}`),
+    text,
+    value,
+    canReceiveSms,
+  };
 }
 
 export function describeEntries(contact: ContactData): DisplayedEntry[] {

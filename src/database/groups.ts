@@ -1,4 +1,5 @@
 import { getGroupNameKey, normalizeGroupName, normalizeGroupNames, type Group } from '../domain/group';
+import { sortByName } from '../domain/naturalOrder';
 import { recordBookChange, undeleteBook } from './books';
 import type { SqlReader, Transaction } from './database';
 import { JSON_LIST } from './rows';
@@ -15,8 +16,8 @@ const RANDOM_UUID = `lower(printf('%s-%s-4%.3s-8%.3s-%s',
   hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6))))`;
 
 /** Returns the live groups of a book, ordered by name. */
-export function listGroups(reader: SqlReader, bookId: string): Promise<Group[]> {
-  return reader.queryRows(`${SELECT_GROUPS} AND book_id = ? ORDER BY name_key`, [bookId]);
+export async function listGroups(reader: SqlReader, bookId: string): Promise<Group[]> {
+  return sortByName(await reader.queryRows<Group>(`${SELECT_GROUPS} AND book_id = ?`, [bookId]));
 }
 
 export async function findGroup(reader: SqlReader, groupId: string): Promise<Group | null> {

@@ -12,6 +12,9 @@ export const STANDARD_LABELS = {
 
 export type StandardLabel = (typeof STANDARD_LABELS)[keyof typeof STANDARD_LABELS][number];
 
+/** The labels of numbers that cannot receive an SMS. */
+export const NON_SMS_LABELS = ['faxHome', 'faxWork', 'otherFax', 'pager'];
+
 const STANDARD_LABEL_BY_LOWER_CASE = new Map<string, StandardLabel>(
   Object.values(STANDARD_LABELS)
     .flat()

@@ -25,6 +25,7 @@ export function useBookPicker(): (request: BookPickerRequest) => Promise<Address
 
   return async function pickBook({ title, selectedBookId, excludedBookId, canCreateBook }) {
     const books = (await listBooks(database)).filter((book) => book.id !== excludedBookId);
+    if (canCreateBook && books.length === 0) return promptNewBook();
     const options: SheetOption<string>[] = books.map((book) => ({
       value: book.id,
       label: book.name,

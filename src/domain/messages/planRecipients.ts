@@ -2,6 +2,7 @@ import { appendToGroup } from '../collections';
 import type { ContactData, ContactRecord } from '../contact';
 import { isValidEmail } from '../email';
 import { forEachWithYield, type JobOptions } from '../jobs';
+import { NON_SMS_LABELS } from '../labels';
 import { getDisplayName } from '../names';
 import { foldCase } from '../text';
 import { getPlaceholderValues, type PlaceholderValues } from './placeholders';
@@ -9,7 +10,6 @@ import type { Channel } from './template';
 
 /** Excludes service codes, and numbers with an extension, whose main number belongs to a switchboard. */
 const SMS_PHONE_PATTERN = /^\+?\d{3,20}$/;
-const NON_SMS_LABELS = ['faxHome', 'faxWork', 'otherFax', 'pager'];
 /** The national and the international form of a number share at least this many final digits. */
 const PHONE_SUFFIX_LENGTH = 8;
 

@@ -27,6 +27,7 @@ export const HEADER_NAMES: readonly [field: ColumnField, names: string, label?: 
   ['birthMonth', 'birthmonth 出生月'],
   ['birthDayOfMonth', '出生日'],
   ['groups', 'groups group labels groupmembership categories category tags 分组 群组 组别 类别 标签 群組'],
+  ['groups', 'groupname 分组名称 所属分组 小组 班级 所在班级 班級'],
   ['isFavorite', 'favorite favourite starred 收藏 星标'],
   ['phones', 'phone phones telephone tel contactphone 电话 联系电话 固定电话 固话 座机 電話 telefon téléphone'],
   [

@@ -162,3 +162,9 @@ describe('dates', () => {
     });
   });
 });
+
+test('reads the class column of a Chinese roster as a group', async () => {
+  const { contacts } = await readContactFile('姓名,班级\n张伟,一班');
+
+  expect(contacts).toMatchObject([{ groups: ['一班'] }]);
+});

@@ -42,6 +42,7 @@ export const books = {
     title: 'Bringing in your contacts',
     message: 'Names and numbers come first. Photos follow while you look around.',
   },
+  newPhone: { title: 'Moving from another phone?', message: 'Receive its contacts here, with no internet.' },
   importFailedTitle: 'Couldn’t read this phone’s contacts',
   denied: {
     message: 'Cardshelf can’t see this phone’s contacts. Allow access to bring them in, or start with an empty book.',

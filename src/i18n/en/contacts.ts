@@ -4,13 +4,13 @@ export const contacts = {
   addContact: 'Add contact',
   newContact: 'New contact',
   advancedSearch: 'Advanced search',
+  openGroup: 'Open group',
   favorites: 'Favorites',
   empty: { title: 'No contacts yet', message: 'Add someone, or bring people in from a vCard, CSV or Excel file.' },
   noFavorites: { title: 'No favorites yet', message: 'Open a contact and tap the star to keep them close.' },
   emptyGroup: {
     title: 'Nobody in this group',
     message: 'Add people to it, and they will show up here.',
-    action: 'Open group',
   },
   noSelection: { title: 'No contact selected', message: 'Choose someone from the list to see their details.' },
   detail: {

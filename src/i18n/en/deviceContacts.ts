@@ -45,7 +45,7 @@ export const deviceContacts = {
     contactsAndDetails_other: '{{count, number}} contacts and some details are only on the phone',
     replace: 'Replace',
     remove: 'Remove',
-    replaceHint: 'Remove from the phone and its synced accounts.',
+    replaceHint: 'Remove from the phone and its synced accounts. Your other books keep their contacts.',
     keep: 'Keep',
     keepHint: 'Leave on the phone and add to “{{name}}”.',
     required: 'First choose {{replaceLabel}} or Keep.',
@@ -79,6 +79,8 @@ export const deviceContacts = {
   report: {
     header: 'Report',
     setAsLocalTitle: '“{{name}}” is now the local book',
+    completedMessage: 'The changes are in your Contacts app.',
+    formerLocalBook: '“{{name}}” is now an ordinary book that no longer follows the phone.',
     problemTitle: 'Some changes weren’t written',
     stoppedTitle: 'Writing stopped',
     written: '{{value, number}} written',

@@ -12,7 +12,7 @@ export const received = {
   keptName: '{{name}} from {{peerName}}',
   keeping: 'Creating “{{name}}”',
   makeLocal: 'Make local book',
-  makeLocalHint: 'Use it as this phone’s contacts',
+  makeLocalHint: 'Put it in this phone’s Contacts app',
   makeLocalMessage: 'It is saved as a book first. You review every change before your phone’s contacts are touched.',
   delete: 'Delete package',
   deleteTitle: 'Delete “{{name}}”?',

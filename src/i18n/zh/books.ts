@@ -38,6 +38,7 @@ export const books: Translation<typeof english> = {
       '接下来手机会询问联系人权限。允许后，手机联系人将成为你的第一本通讯录。未经你确认，Cardshelf 不会改动它们。',
   },
   importing: { title: '正在导入联系人', message: '先导入姓名和号码，照片随后在后台导入。' },
+  newPhone: { title: '刚换了新手机？', message: '直接接收旧手机的联系人，无需联网。' },
   importFailedTitle: '无法读取手机联系人',
   denied: {
     message: 'Cardshelf 无法访问手机联系人。允许访问即可导入，也可以从空白通讯录开始。',

@@ -7,10 +7,11 @@ export const contacts: Translation<typeof english> = {
   addContact: '添加联系人',
   newContact: '新建联系人',
   advancedSearch: '高级搜索',
+  openGroup: '打开分组',
   favorites: '收藏',
   empty: { title: '还没有联系人', message: '添加一位联系人，或从 vCard、CSV、Excel 文件导入。' },
   noFavorites: { title: '还没有收藏', message: '打开联系人并点按星标即可收藏。' },
-  emptyGroup: { title: '这个分组还没有成员', message: '添加成员后，他们会显示在这里。', action: '打开分组' },
+  emptyGroup: { title: '这个分组还没有成员', message: '添加成员后，他们会显示在这里。' },
   noSelection: { title: '未选择联系人', message: '从列表中选择一位联系人以查看详情。' },
   detail: {
     call: '电话',

@@ -38,7 +38,7 @@ export const deviceContacts: Translation<typeof english> = {
     contactsAndDetails_other: '{{count, number}} 位联系人和部分信息仅在手机上',
     replace: '替换',
     remove: '移除',
-    replaceHint: '从手机及其同步的账户中移除。',
+    replaceHint: '从手机及其同步的账户中移除。其他通讯录中的联系人不受影响。',
     keep: '保留',
     keepHint: '留在手机上，并添加到“{{name}}”。',
     required: '请先选择“{{replaceLabel}}”或“保留”。',
@@ -71,6 +71,8 @@ export const deviceContacts: Translation<typeof english> = {
   report: {
     header: '写入结果',
     setAsLocalTitle: '“{{name}}”已设为本机通讯录',
+    completedMessage: '打开手机自带的联系人应用即可看到变化。',
+    formerLocalBook: '“{{name}}”现在是一本普通通讯录，不再与手机同步。',
     problemTitle: '部分更改未写入',
     stoppedTitle: '已停止写入',
     written: '已写入 {{value, number}} 项',

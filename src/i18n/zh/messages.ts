@@ -50,7 +50,7 @@ export const messages: Translation<typeof english> = {
   errors: {
     titleRequired: '请输入标题。',
     bodyRequired: '请输入内容。',
-    placeholderInBatch: '分批发送无法填入 {first}、{last} 或 {company}。请删除它们，或改为逐个发送。',
+    placeholderInBatch: '群发无法填入 {first}、{last} 或 {company}。请删除它们，或改为逐个发送。',
   },
   flow: {
     title: '发送消息',
@@ -89,7 +89,7 @@ export const messages: Translation<typeof english> = {
     title: '发送方式',
     individual: '逐个发送',
     individualHint: '每个人都会收到专属内容。',
-    batch_other: '分 {{count, number}} 批发送（{{sizes}}）',
+    batch_other: '群发（{{count, number}} 批：{{sizes}} 人）',
     smsBatchHint: '内容相同，不带姓名。收件人可能看到彼此的号码。',
     emailBatchHint: '内容相同，不带姓名。以密送方式隐藏地址。',
   },

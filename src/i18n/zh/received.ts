@@ -15,7 +15,7 @@ export const received: Translation<typeof english> = {
   keptName: '{{name}}（来自 {{peerName}}）',
   keeping: '正在创建“{{name}}”',
   makeLocal: '设为本机通讯录',
-  makeLocalHint: '用作这部手机的联系人',
+  makeLocalHint: '写入手机自带的联系人应用',
   makeLocalMessage: '会先存为一本通讯录。在改动手机联系人之前，你可以查看每一项更改。',
   delete: '删除接收的内容',
   deleteTitle: '删除“{{name}}”？',

@@ -105,3 +105,13 @@ describe.each([
     expect(await screen.findByRole('button', { name: /^Set as local, Needs access/ })).toBeDisabled();
   });
 });
+
+test('leads to Receive while no book has a contact', async () => {
+  const device = await createPresetDevice();
+  await seedBook(device);
+  await renderApp(device);
+
+  await pressControl(/^Moving from another phone/);
+
+  expect(await screen.findByRole('radio', { name: 'Receive' })).toBeChecked();
+});

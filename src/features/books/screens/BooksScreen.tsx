@@ -17,6 +17,7 @@ import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { useAction } from '../../../ui/useAction';
 import { BookCard } from '../components/BookCard';
 import { ContactAccessBanner } from '../components/ContactAccessBanner';
+import { NewPhoneCard } from '../components/NewPhoneCard';
 import { NoBooksState } from '../components/NoBooksState';
 import { Welcome } from '../components/Welcome';
 
@@ -28,7 +29,10 @@ function BooksHeader({ books }: { books: AddressBook[] | undefined }): ReactNode
     if (!books) return t('common.loading');
     if (books.length === 0) return t('books.noBooks');
     const contactCount = books.reduce((sum, book) => sum + book.contactCount, 0);
-    return `${t('books.bookCount', { count: books.length })} • ${t('common.contactCount', { count: contactCount })}`;
+    // No-break spaces keep each number on the line of its noun.
+    return [t('books.bookCount', { count: books.length }), t('common.contactCount', { count: contactCount })]
+      .map((text) => text.replaceAll(' ', '\u00a0'))
+      .join(' • ');
   }
 
   const actions = (
@@ -88,6 +92,7 @@ export function BooksScreen(): ReactNode {
                 <Button icon="add" label={t('books.newBook')} onPress={addBook.run} />
                 <Button variant="tonal" icon="file-open" label={t('books.importFile')} onPress={importFile.run} />
               </Columns>
+              {books.every((book) => book.contactCount === 0) && <NewPhoneCard />}
               <UpcomingBirthdays />
             </ScrollBody>
           )

@@ -6,6 +6,7 @@ import { summarizeContact } from '../../../domain/names';
 import { formatTimestamp } from '../../../i18n/formatDates';
 import { formatDisplayName, formatNumber } from '../../../i18n/formatValues';
 import { useAppNavigation } from '../../../navigation/navigation';
+import { useOpenBook } from '../../../store/books';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/CardList';
@@ -56,9 +57,11 @@ interface WriteReportProps {
 export function WriteReport({ request: { preview, snapshot }, report, onReviewRest }: WriteReportProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openBook = useOpenBook();
   const { outcome, countByStatus, writtenCountByKind, problems } = summarizeReport(report);
   const { icon, tone } = APPEARANCE_BY_OUTCOME[outcome];
   const isCompleted = outcome === 'completed';
+  const hasBecomeLocal = isCompleted && !preview.book.isLocal;
   const titleByOutcome = {
     completed: preview.book.isLocal
       ? t('deviceContacts.preview.upToDateTitle')
@@ -66,13 +69,19 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
     incomplete: t('deviceContacts.report.problemTitle'),
     stopped: t('deviceContacts.report.stoppedTitle'),
   };
-  const summary = (['written', 'failed', 'skipped', 'remaining'] as const)
+  const statusCounts = (['written', 'failed', 'skipped', 'remaining'] as const)
     .filter((status) => status === 'written' || countByStatus[status] > 0)
     .map((status) => t(`deviceContacts.report.${status}`, { value: countByStatus[status] }))
     .join(t('deviceContacts.report.separator'));
+  const summary = isCompleted ? t('deviceContacts.report.completedMessage') : statusCounts;
 
   useAnnouncement(`${titleByOutcome[outcome]}. ${summary}`);
   useEffect(() => playHaptic(isCompleted ? 'success' : 'error'), [isCompleted]);
+
+  function closeReport(): void {
+    if (hasBecomeLocal) openBook(preview.book.id);
+    else navigation.goBack();
+  }
 
   const header = (
     <>
@@ -91,6 +100,9 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
           label: t(`deviceContacts.report.kinds.${kind}`),
         }))}
       />
+      {hasBecomeLocal && snapshot.bookId !== preview.book.id && (
+        <Banner message={t('deviceContacts.report.formerLocalBook', { name: snapshot.bookName })} />
+      )}
       <Banner
         tone="success"
         message={t('deviceContacts.report.goingBack', {
@@ -103,12 +115,15 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
   const footer = (
     <>
       {!isCompleted && <Button label={t('deviceContacts.report.reviewRest')} onPress={onReviewRest} />}
-      <Button variant={isCompleted ? 'primary' : 'secondary'} label={t('common.done')} onPress={navigation.goBack} />
+      <Button variant={isCompleted ? 'primary' : 'secondary'} label={t('common.done')} onPress={closeReport} />
     </>
   );
 
   return (
-    <Screen header={<StackHeader title={t('deviceContacts.report.header')} leading="close" />} footer={footer}>
+    <Screen
+      header={<StackHeader title={t('deviceContacts.report.header')} leading="close" onLeadingPress={closeReport} />}
+      footer={footer}
+    >
       <CardList
         items={problems}
         getKey={({ step }) => step.contactId}

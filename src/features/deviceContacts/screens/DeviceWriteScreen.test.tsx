@@ -155,3 +155,20 @@ test('shows a contact that was added on the phone when the app returns to the fo
 
   expect(await screen.findByRole('button', { name: /^Local, On this phone, 2 contacts/ })).toBeOnTheScreen();
 });
+
+test('ends on the contacts of the new local book', async () => {
+  await openSetAsLocal();
+  await writeWithReplace();
+
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: 'Switch book, now Work' })).toBeOnTheScreen();
+});
+
+test('says what became of the former local book', async () => {
+  await openSetAsLocal();
+
+  await writeWithReplace();
+
+  expect(await screen.findByText(/^“Local” is now an ordinary book/)).toBeOnTheScreen();
+});

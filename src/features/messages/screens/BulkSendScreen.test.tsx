@@ -232,3 +232,12 @@ test('says so when WeChat is not installed', async () => {
 
   expect(await screen.findByText(/^Couldn’t open WeChat/)).toBeOnTheScreen();
 });
+
+test('offers the starter templates to a user who has none', async () => {
+  await openFlow();
+  await pressControl(/^Team/);
+
+  await pressControl('Add starter templates');
+
+  expect(await screen.findByRole('radio', { name: /^New Year/ })).toBeOnTheScreen();
+});

@@ -33,8 +33,11 @@ export function KeepPackageCard({ receivedPackage, content }: KeepPackageCardPro
 
   function suggestBookName(): string {
     const name = getPackageName(receivedPackage);
+    const { peerName } = receivedPackage;
+    // Every phone gives its own contacts this name, so it says nothing here.
+    if (name === t('deviceContacts.localBookName')) return normalizeBookName(peerName);
     const isTaken = books.some((book) => book.name === name);
-    return isTaken ? normalizeBookName(t('received.keptName', { name, peerName: receivedPackage.peerName })) : name;
+    return isTaken ? normalizeBookName(t('received.keptName', { name, peerName })) : name;
   }
 
   async function promptAndCreateBook(prompt: Omit<TextPrompt, 'label'>): Promise<AddressBook | undefined> {

@@ -19,7 +19,10 @@ export function ReceivedScreen({ navigation }: ScreenProps<'Received'>): ReactNo
         {(packages) =>
           packages.length === 0 ? (
             <EmptyState picture="move-to-inbox" title={t('received.empty.title')} message={t('received.empty.message')}>
-              <Button label={t('received.empty.action')} onPress={() => showTab(navigation, 'Transfer')} />
+              <Button
+                label={t('received.empty.action')}
+                onPress={() => showTab(navigation, 'Transfer', { screen: 'Transfer', params: { mode: 'receive' } })}
+              />
             </EmptyState>
           ) : (
             <CardList

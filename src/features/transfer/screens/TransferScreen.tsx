@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/navigation';
+import type { TransferMode } from '../../../navigation/routes/transferRoutes';
 import { TabHeader } from '../../../ui/headers/TabHeader';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
@@ -10,11 +11,12 @@ import { ReceivingPane } from '../components/receive/ReceivingPane';
 import { SendTab } from '../components/send/SendTab';
 import { useReceiver } from '../hooks/useReceiver';
 
-const MODES = ['send', 'receive'] as const;
+const MODES: readonly TransferMode[] = ['send', 'receive'];
 
-export function TransferScreen({ navigation }: ScreenProps<'Transfer'>): ReactNode {
+export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>): ReactNode {
   const { t } = useTranslation();
-  const [mode, setMode] = useState<(typeof MODES)[number]>('send');
+  const mode = route.params?.mode ?? 'send';
+  const setMode = (newMode: TransferMode): void => navigation.setParams({ mode: newMode });
   const { advertising, flow, state } = useReceiver(mode === 'receive');
 
   if (state.stage !== 'waiting' && state.stage !== 'offered') return <ReceivingPane flow={flow} state={state} />;

@@ -21,7 +21,7 @@ function EntryRow({ entry }: { entry: DisplayedEntry }): ReactNode {
   const openUrl = useOpenUrl();
   const shareText = useAction(() => composers.shareText(entry.text));
   const url = buildEntryUrl(entry.fieldName, entry.value, system.operatingSystem);
-  const smsButton = entry.fieldName === 'phones' && url !== null && (
+  const smsButton = entry.canReceiveSms && url !== null && (
     <IconButton
       icon="chat-bubble-outline"
       color="accent"

@@ -40,7 +40,7 @@ export function ContactListEmptyState({
       <EmptyState picture="groups" title={t('contacts.emptyGroup.title')} message={t('contacts.emptyGroup.message')}>
         <Button
           variant="tonal"
-          label={t('contacts.emptyGroup.action')}
+          label={t('contacts.openGroup')}
           onPress={() => navigation.navigate('GroupDetail', { groupId })}
         />
       </EmptyState>

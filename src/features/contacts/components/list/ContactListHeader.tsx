@@ -11,6 +11,7 @@ import { SearchField } from '../../../../ui/fields/SearchField';
 import { TabHeader } from '../../../../ui/headers/TabHeader';
 import { IconButton } from '../../../../ui/IconButton';
 import { useAction } from '../../../../ui/useAction';
+import { GroupShortcuts } from './GroupShortcuts';
 
 interface ContactListHeaderProps {
   book: AddressBook;
@@ -32,6 +33,8 @@ export function ContactListHeader({
   const pickBook = useBookPicker();
   const setActiveBookId = useScreenState((state) => state.setActiveBookId);
   const { bookId, text = '', groupId, isFavoritesOnly = false } = filter;
+  // The shortcuts act on the whole group, so they are hidden while `text` narrows it.
+  const shownGroup = text === '' && matchCount ? groups.find((group) => group.id === groupId) : undefined;
 
   const switchBook = useAction(async () => {
     const chosenBook = await pickBook({ title: t('contacts.switchBook'), selectedBookId: bookId });
@@ -90,6 +93,7 @@ export function ContactListHeader({
           />
         ))}
       </ChipBar>
+      {shownGroup && <GroupShortcuts group={shownGroup} />}
     </TabHeader>
   );
 }

@@ -17,12 +17,14 @@ interface ContactListPaneProps {
 }
 
 export function ContactListPane({ book, highlightedContactId, onOpenContact }: ContactListPaneProps): ReactNode {
-  const [chosenFilter, setChosenFilter] = useState<ContactFilter>({ bookId: book.id });
-  const groups = useGroups(book.id).data ?? [];
-  // The chosen group may have been deleted on another screen.
-  const filter = { ...chosenFilter, groupId: groups.find((group) => group.id === chosenFilter.groupId)?.id };
+  const [filter, setFilter] = useState<ContactFilter>({ bookId: book.id });
+  // Queries run in this order, so the first page does not wait for the groups' member counts.
   const list = useContactList(createFilterSource(filter));
+  const groups = useGroups(book.id).data ?? [];
   const selectionStore = useSelectionStore();
+
+  const isGroupDeleted = filter.groupId !== undefined && !groups.some((group) => group.id === filter.groupId);
+  if (isGroupDeleted) setFilter({ ...filter, groupId: undefined });
 
   return (
     <SelectionScreen
@@ -35,7 +37,7 @@ export function ContactListPane({ book, highlightedContactId, onOpenContact }: C
           groups={groups}
           filter={filter}
           matchCount={list.contactCount}
-          onChangeFilter={setChosenFilter}
+          onChangeFilter={setFilter}
         />
       }
     >
@@ -45,7 +47,7 @@ export function ContactListPane({ book, highlightedContactId, onOpenContact }: C
         selectionStore={selectionStore}
         highlightedContactId={highlightedContactId}
         onOpenContact={onOpenContact}
-        emptyState={<ContactListEmptyState filter={filter} onChangeFilter={setChosenFilter} />}
+        emptyState={<ContactListEmptyState filter={filter} onChangeFilter={setFilter} />}
       />
     </SelectionScreen>
   );

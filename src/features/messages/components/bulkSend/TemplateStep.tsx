@@ -9,7 +9,9 @@ import { Card } from '../../../../ui/Card';
 import { ChoiceRow } from '../../../../ui/ChoiceRow';
 import { Screen, ScrollBody } from '../../../../ui/Screen';
 import { Section } from '../../../../ui/Section';
+import { TextButton } from '../../../../ui/TextButton';
 import { useAction } from '../../../../ui/useAction';
+import { useAddStarterTemplates } from '../../hooks/useAddStarterTemplates';
 import type { FlowEvent } from '../../services/flowState';
 import type { SendOptions } from '../../services/sendOptions';
 import { MessageFields } from '../MessageFields';
@@ -33,6 +35,7 @@ export function TemplateStep({ scope, options, templateId, onSelectTemplate, dis
   const channel = useWatch({ control, name: 'channel' });
   const templates = options.templates.filter((template) => template.channel === channel);
   const selectedTemplate = templates.find((template) => template.id === templateId);
+  const addStarters = useAction(useAddStarterTemplates());
 
   function submitOneOffMessage(message: Message): void {
     dispatch({ type: 'messageChosen', message: { ...message, title: t('messages.choice.oneOff') } });
@@ -78,6 +81,9 @@ export function TemplateStep({ scope, options, templateId, onSelectTemplate, dis
           </Section>
         )}
         {!selectedTemplate && <MessageFields />}
+        {options.templates.length === 0 && (
+          <TextButton icon="library-add" label={t('messages.empty.addStarters')} onPress={addStarters.run} />
+        )}
       </ScrollBody>
     </Screen>
   );

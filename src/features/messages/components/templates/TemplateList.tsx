@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Channel, Template } from '../../../../domain/messages/template';
 import { useAppNavigation } from '../../../../navigation/navigation';
-import { useServices } from '../../../../store/services';
 import { Button } from '../../../../ui/Button';
 import { CardList } from '../../../../ui/CardList';
 import { EmptyState } from '../../../../ui/EmptyState';
-import { useToasts } from '../../../../ui/toasts/ToastProvider';
 import { useAction } from '../../../../ui/useAction';
-import { addStarterTemplates } from '../../services/templateActions';
+import { useAddStarterTemplates } from '../../hooks/useAddStarterTemplates';
 import { TemplateCard } from './TemplateCard';
 
 /** Lists the templates of `channel`, or all of them when it is undefined. */
@@ -20,13 +18,8 @@ export function TemplateList({
   channel: Channel | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
   const navigation = useAppNavigation();
-  const { showToast } = useToasts();
-  const addStarters = useAction(async () => {
-    await addStarterTemplates(services);
-    showToast(t('messages.empty.startersAdded'));
-  });
+  const addStarters = useAction(useAddStarterTemplates());
   const createButtonProps = {
     label: t('messages.empty.create'),
     onPress: (): void => navigation.navigate('TemplateEditor', { channel }),
