@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ContactFilter } from '../../database/contactLists';
 import { createFilterSource, useContactList } from '../../store/contactList';
@@ -10,11 +9,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/fields/SearchField';
 import { Screen } from '../../ui/Screen';
 import { ConfirmButtons } from '../../ui/sheets/ConfirmButtons';
-import { SheetHeading } from '../../ui/sheets/SheetHeading';
+import { FullSheetHeader } from '../../ui/sheets/FullSheetHeader';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { TextButton } from '../../ui/TextButton';
-import { SPACING } from '../../ui/theme/metrics';
-import { createStyleHook } from '../../ui/theme/theme';
 import { useAction } from '../../ui/useAction';
 import { ContactList } from '../contactList/ContactList';
 import { NoMatchesState } from '../contactList/NoMatchesState';
@@ -34,7 +31,6 @@ function ContactPicker({
   onClose,
 }: ContactPickerRequest & { onClose: (contactIds?: string[]) => void }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { database } = useServices();
   const [text, setText] = useState('');
   const source = createFilterSource({ ...filter, text });
@@ -46,18 +42,17 @@ function ContactPicker({
     selectIds(isAllSelected ? [] : [...selectedIds, ...(await source.readIds(database))]),
   );
 
+  const toggleAllButton = list.contactCount !== 0 && (
+    <TextButton label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')} onPress={toggleAll.run} />
+  );
   const header = (
-    <View style={styles.header}>
-      <View style={styles.titleLine}>
-        <View style={styles.title}>
-          <SheetHeading title={title} message={t('common.selectedCount', { count: selectedIds.size })} />
-        </View>
-        {list.contactCount !== 0 && (
-          <TextButton label={t(isAllSelected ? 'common.deselectAll' : 'common.selectAll')} onPress={toggleAll.run} />
-        )}
-      </View>
+    <FullSheetHeader
+      title={title}
+      message={t('common.selectedCount', { count: selectedIds.size })}
+      action={toggleAllButton}
+    >
       <SearchField placeholder={t('contactList.searchPlaceholder')} value={text} onChangeText={setText} />
-    </View>
+    </FullSheetHeader>
   );
   const emptyState = text ? (
     <NoMatchesState filterText={text} onClear={() => setText('')} />
@@ -90,16 +85,3 @@ export function useContactPicker(): (request: ContactPickerRequest) => Promise<s
   const { openSheet } = useSheets();
   return (request) => openSheet((close) => <ContactPicker {...request} onClose={close} />, { size: 'full' });
 }
-
-const useStyles = createStyleHook((colors) => ({
-  header: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-    backgroundColor: colors.surface,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  titleLine: { flexDirection: 'row', gap: SPACING.md },
-  title: { flex: 1 },
-}));

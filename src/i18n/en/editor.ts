@@ -19,8 +19,6 @@ export const editor = {
   day: 'Day',
   year: 'Year (optional)',
   noDate: 'No date',
-  newGroup: 'New group',
-  groupName: 'Group name',
   photo: {
     add: 'Add photo',
     change: 'Change photo',

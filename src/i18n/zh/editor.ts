@@ -22,8 +22,6 @@ export const editor: Translation<typeof english> = {
   day: '日',
   year: '年（可选）',
   noDate: '不设日期',
-  newGroup: '新建分组',
-  groupName: '分组名称',
   photo: {
     add: '添加照片',
     change: '更换照片',

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
 import { useFileExport } from '../../../components/fileExport/useFileExport';
-import type { Snapshot } from '../../../domain/snapshot';
+import { useRestoreSnapshot } from '../../../components/useRestoreSnapshot';
 import { useAppNavigation } from '../../../navigation/navigation';
-import { restoreSnapshot } from '../../../services/restoreSnapshot';
 import { useServices } from '../../../store/services';
 import { useSheets, type SheetAction } from '../../../ui/sheets/useSheets';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
@@ -18,12 +17,7 @@ export function useSnapshotActions({ snapshot, book, bookName: name, isLastCopy 
   const { showToast } = useToasts();
   const confirmDeletion = useDeleteConfirmation();
   const exportFiles = useFileExport();
-
-  function restoreWithProgress(source: Snapshot): Promise<Snapshot | null> {
-    return runWithProgress(t('backups.restore.progress', { name }), (options) =>
-      restoreSnapshot(services, source, options),
-    );
-  }
+  const restoreWithProgress = useRestoreSnapshot(name);
 
   async function handleRestore(): Promise<void> {
     const restoredCount = t('common.contactCount', { count: snapshot.contactCount });

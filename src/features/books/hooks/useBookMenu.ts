@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useExportContacts } from '../../../components/fileExport/useExportContacts';
 import { validateBookName } from '../../../components/pickers/namePrompts';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
+import { useRestoreSnapshot } from '../../../components/useRestoreSnapshot';
 import { normalizeBookName, type AddressBook, type ContactScope } from '../../../domain/book';
 import { useAppNavigation } from '../../../navigation/navigation';
-import { restoreSnapshot } from '../../../services/restoreSnapshot';
 import { useContactAccess } from '../../../store/deviceContacts';
 import { useServices } from '../../../store/services';
 import { useSheets, type SheetAction } from '../../../ui/sheets/useSheets';
@@ -20,6 +20,7 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
   const { showToast } = useToasts();
   const confirmDeletion = useDeleteConfirmation();
   const exportContacts = useExportContacts();
+  const restoreWithProgress = useRestoreSnapshot(book.name);
   const hasFullAccess = useContactAccess().data === 'full';
   const namePrompt = { label: t('books.bookName'), validate: validateBookName };
   const scope: ContactScope = { kind: 'book', bookId: book.id };
@@ -58,12 +59,7 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
     });
     if (!isConfirmed) return;
     const snapshot = await runWithProgress(t('books.deleting'), (options) => deleteBook(services, book.id, options));
-    showToast(t('books.deleted', { name: book.name }), {
-      undo: () =>
-        runWithProgress(t('books.restoring', { name: book.name }), (options) =>
-          restoreSnapshot(services, snapshot, options),
-        ),
-    });
+    showToast(t('books.deleted', { name: book.name }), { undo: () => restoreWithProgress(snapshot) });
   }
 
   return function showBookMenu() {

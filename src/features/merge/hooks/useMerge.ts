@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRestoreSnapshot } from '../../../components/useRestoreSnapshot';
 import type { AddressBook } from '../../../domain/book';
-import type { Snapshot } from '../../../domain/snapshot';
 import { readBookDocument } from '../../../services/bookDocuments';
 import { applyMergePlan, planBookMerge, type BookMergePlan } from '../../../services/mergeContent';
-import { restoreSnapshot } from '../../../services/restoreSnapshot';
 import { useOpenBook } from '../../../store/books';
 import { useBookQuery } from '../../../store/queries';
 import { useServices } from '../../../store/services';
@@ -30,6 +29,7 @@ export function useMerge(book: AddressBook, documentPath: string): Merge {
   // The merge's own commit advances the revision, which must not start another plan while the screen closes.
   const [pinnedBook, setPinnedBook] = useState<AddressBook>();
   const { name } = book;
+  const restoreWithProgress = useRestoreSnapshot(name);
 
   const planQuery = useBookQuery<BookMergePlan>(
     pinnedBook ?? book,
@@ -40,19 +40,13 @@ export function useMerge(book: AddressBook, documentPath: string): Merge {
     { gcTime: 0, placeholderData: (plan) => (plan?.target.book.id === book.id ? plan : undefined) },
   );
 
-  function undoMerge(snapshot: Snapshot): Promise<unknown> {
-    return runWithProgress(t('backups.restore.progress', { name }), (options) =>
-      restoreSnapshot(services, snapshot, options),
-    );
-  }
-
   const applyPlan = useAction(async (plan: BookMergePlan, keepBothIds: ReadonlySet<string>) => {
     setPinnedBook(book);
     try {
       const snapshot = await runWithProgress(t('merge.merging', { name }), (options) =>
         applyMergePlan(services, plan, { ...options, keepBothIds }),
       );
-      showToast(t('merge.merged', { name }), { undo: snapshot ? () => undoMerge(snapshot) : undefined });
+      showToast(t('merge.merged', { name }), { undo: snapshot ? () => restoreWithProgress(snapshot) : undefined });
       openBook(book.id);
     } catch (error) {
       setPinnedBook(undefined);

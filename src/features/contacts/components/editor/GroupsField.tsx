@@ -27,8 +27,8 @@ export function GroupsField({ bookId }: { bookId: string }): ReactNode {
 
   const addGroup = useAction(async () => {
     const name = await promptText({
-      title: t('editor.newGroup'),
-      label: t('editor.groupName'),
+      title: t('groups.newGroup'),
+      label: t('groups.groupName'),
       confirmLabel: t('common.add'),
       validate: (text) => validateGroupName(text, groupNames),
     });
@@ -40,7 +40,7 @@ export function GroupsField({ bookId }: { bookId: string }): ReactNode {
       variant="title"
       title={t('fields.names.groups')}
       footer={
-        <TextButton icon="add-circle-outline" align="flex-start" label={t('editor.newGroup')} onPress={addGroup.run} />
+        <TextButton icon="add-circle-outline" align="flex-start" label={t('groups.newGroup')} onPress={addGroup.run} />
       }
     >
       {groupNames.length > 0 && (

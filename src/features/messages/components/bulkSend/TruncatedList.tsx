@@ -1,14 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../../../ui/Card';
 import { CardList } from '../../../../ui/CardList';
 import { Screen } from '../../../../ui/Screen';
-import { SheetHeading } from '../../../../ui/sheets/SheetHeading';
+import { FullSheetHeader } from '../../../../ui/sheets/FullSheetHeader';
 import { useSheets } from '../../../../ui/sheets/useSheets';
 import { TextButton } from '../../../../ui/TextButton';
-import { SPACING } from '../../../../ui/theme/metrics';
-import { createStyleHook } from '../../../../ui/theme/theme';
 import { useAction } from '../../../../ui/useAction';
 
 interface TruncatedListProps<TItem> {
@@ -29,18 +26,12 @@ export function TruncatedList<TItem>({
   renderItem,
 }: TruncatedListProps<TItem>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { openSheet } = useSheets();
 
   function renderSheet(close: () => void): ReactNode {
-    const header = (
-      <View style={styles.sheetHeader}>
-        <SheetHeading title={title} />
-        <TextButton size="large" label={t('common.done')} onPress={close} />
-      </View>
-    );
+    const doneButton = <TextButton size="large" label={t('common.done')} onPress={close} />;
     return (
-      <Screen header={header}>
+      <Screen header={<FullSheetHeader title={title} action={doneButton} />}>
         <CardList items={items} getKey={(_item, index) => String(index)} renderItem={renderItem} />
       </Screen>
     );
@@ -56,16 +47,3 @@ export function TruncatedList<TItem>({
     </Card>
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  sheetHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-    backgroundColor: colors.surface,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-}));
