@@ -1,7 +1,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { Inflate } from 'fflate';
 import { yieldIfDue } from '../../domain/jobs';
-import { MAX_FILE_BYTE_COUNT } from '../../domain/limits';
+import { assertFileByteCount } from '../../domain/limits';
 import { TransferError } from '../errors';
 import { concatBytes, splitBytes } from '../support/bytes';
 
@@ -10,6 +10,7 @@ const INFLATE_INPUT_LENGTH = 4 * 1024;
 
 interface DocumentInflater {
   pushBytes(bytes: Uint8Array): Promise<void>;
+  getInflatedByteCount(): number;
   /** Ends the input and returns the document. */
   takeText(): string;
 }
@@ -32,9 +33,7 @@ export function createDocumentInflater(): DocumentInflater {
 
   function inflateInput(input: Uint8Array, isFinal: boolean): void {
     runDecoder(() => inflate.push(input, isFinal));
-    if (inflatedByteCount > MAX_FILE_BYTE_COUNT) {
-      throw new TransferError('tooLarge', `inflatedByteCount ${inflatedByteCount} exceeds ${MAX_FILE_BYTE_COUNT}`);
-    }
+    assertFileByteCount(inflatedByteCount);
   }
 
   return {
@@ -44,6 +43,7 @@ export function createDocumentInflater(): DocumentInflater {
         inflateInput(input, false);
       }
     },
+    getInflatedByteCount: () => inflatedByteCount,
     takeText() {
       inflateInput(new Uint8Array(), true);
       return runDecoder(() => utf8toString(concatBytes(inflatedChunks.splice(0))));

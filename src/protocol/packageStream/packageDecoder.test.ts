@@ -69,6 +69,13 @@ test('refuses a document that inflates past the limit', async () => {
   expect(await decodePackage(joinEntries(document), { photoCount: 0 })).toBe('tooLarge');
 });
 
+test('refuses a photo whose length exceeds the limit together with the inflated document', async () => {
+  const document = deflateContent({ ...CONTENT, contacts: [{ ...CONTACT, notes: 'a'.repeat(100_000) }] });
+  const photoLength = encodeUint32(MAX_FILE_BYTE_COUNT - 50_000);
+
+  expect(await decodePackage(concatBytes([joinEntries(document), photoLength]))).toBe('tooLarge');
+});
+
 test('refuses random bytes with a known reason', async () => {
   const randomBytes = fc.uint8Array({ minLength: 1, maxLength: 200 });
   const packages = fc.oneof(

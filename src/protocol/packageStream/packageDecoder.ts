@@ -1,5 +1,6 @@
 import type { BookContent } from '../../domain/book';
 import { listPhotoHashes } from '../../domain/contact';
+import { assertFileByteCount } from '../../domain/limits';
 import { readAbook } from '../../formats/abook/readAbook';
 import { TransferError } from '../errors';
 import type { Offer } from '../messages';
@@ -38,15 +39,19 @@ export function createPackageDecoder(offer: OfferedCounts, store: PackageStore):
   let field: 'length' | 'document' | 'photo' = 'length';
   let missingByteCount = UINT32_LENGTH;
   let entryCount = 0;
+  let photoByteCount = 0;
+
+  function beginEntry(byteCount: number): void {
+    if (byteCount === 0) throw new TransferError('corrupted', `Entry ${entryCount} is empty`);
+    field = entryCount === 0 ? 'document' : 'photo';
+    missingByteCount = byteCount;
+    if (field === 'photo') photoByteCount += byteCount;
+    assertFileByteCount(inflater.getInflatedByteCount() + photoByteCount);
+  }
 
   async function completeField(): Promise<void> {
     const bytes = concatBytes(fieldParts.splice(0));
-    if (field === 'length') {
-      field = entryCount === 0 ? 'document' : 'photo';
-      missingByteCount = decodeUint32(bytes);
-      if (missingByteCount === 0) throw new TransferError('corrupted', `Entry ${entryCount} is empty`);
-      return;
-    }
+    if (field === 'length') return beginEntry(decodeUint32(bytes));
     if (field === 'photo') await store.stagePhoto(entryCount - 1, bytes);
     entryCount += 1;
     field = 'length';

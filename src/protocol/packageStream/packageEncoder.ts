@@ -23,14 +23,19 @@ export interface ChunkSource {
   countEntries(offset: number): number;
 }
 
-async function deflateDocument(content: BookContent, signal?: AbortSignal): Promise<Uint8Array> {
+/** Rejects as soon as the document and `photoByteCount` together exceed the size limit. */
+async function deflateDocument(
+  content: BookContent,
+  photoByteCount: number,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
   const deflatedChunks: Uint8Array[] = [];
   const deflate = new Deflate({ level: 6 }, (chunk) => deflatedChunks.push(chunk));
   let documentByteCount = 0;
   for (const text of serializeAbook(content)) {
     const bytes = utf8fromString(text);
     documentByteCount += bytes.length;
-    assertFileByteCount(documentByteCount);
+    assertFileByteCount(documentByteCount + photoByteCount);
     for (const input of splitBytes(bytes, DEFLATE_INPUT_LENGTH)) {
       throwIfCancelled(signal);
       deflate.push(input);
@@ -90,7 +95,8 @@ export async function encodePackage(
   photos: readonly PackageEntry[],
   signal?: AbortSignal,
 ): Promise<ChunkSource> {
-  const document = await deflateDocument(content, signal);
+  const photoByteCount = photos.reduce((byteCount, photo) => byteCount + photo.byteCount, 0);
+  const document = await deflateDocument(content, photoByteCount, signal);
   const documentEntry: PackageEntry = { byteCount: document.length, readBytes: async () => document };
   const chunks = createChunkSource([documentEntry].concat(photos));
   assertFileByteCount(chunks.byteCount);
