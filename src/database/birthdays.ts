@@ -1,5 +1,6 @@
 import type { BirthdayContact } from '../domain/reminders/birthdayPeople';
 import type { SqlReader } from './database';
+import { queryIds } from './queries';
 import { JSON_LIST, toJsonBoolean } from './rows';
 
 const FROM_BIRTHDAYS =
@@ -39,9 +40,8 @@ export async function hasBirthdayWithoutReminder(reader: SqlReader): Promise<boo
   return rows.length > 0;
 }
 
-export async function listContactIdsWithoutReminder(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(`SELECT id ${FROM_BIRTHDAYS} AND is_reminder_enabled = 0`);
-  return rows.map((row) => row.id);
+export function listContactIdsWithoutReminder(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, `SELECT id ${FROM_BIRTHDAYS} AND is_reminder_enabled = 0`);
 }
 
 /** Returns the distinct `MM-DD` values of the birthdays whose reminder is on. */

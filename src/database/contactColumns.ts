@@ -29,3 +29,9 @@ export const KIND_BY_LIST_FIELD: Record<ListFieldName, string> = {
 };
 
 export const ADDRESS_KIND = 'address';
+
+/** Returns the subquery for the JSON array of one contact's entry values of `kind`. */
+export function selectEntryValues(kind: string): string {
+  return `(SELECT json_group_array(field.value) FROM contact_fields AS field
+    WHERE contact_id = contacts.id AND kind = '${kind}')`;
+}

@@ -1,9 +1,9 @@
 import type { ContactScope } from '../domain/book';
 import type { ContactSummary } from '../domain/contact';
-import { parseFilterTerms } from '../domain/listKeys';
-import type { SqlValue } from '../platform/storage';
 import type { SqlReader } from './database';
-import { JSON_LIST, toJsonBoolean } from './rows';
+import { queryIds, queryJsonArray, type SqlFragment } from './queries';
+import { buildQuickFilterCondition } from './quickFilter';
+import { FROM_REQUESTED_CONTACTS, JSON_LIST, toJsonBoolean } from './rows';
 
 /** Selects live contacts of one book. All given conditions apply. */
 export interface ContactFilter {
@@ -33,28 +33,11 @@ const LISTED_CONTACT_JSON = `json_object(
   'id', id, 'displayName', display_name, 'subtitle', subtitle, 'photoHash', photo_hash, 'sectionIndex', section_index,
   'isCompany', ${toJsonBoolean('is_company')}, 'isFavorite', ${toJsonBoolean('is_favorite')})`;
 
-/** Reads `expression` for each row of `sql` as one JSON array, which crosses the native bridge faster than the rows. */
-async function queryJsonArray<TItem>(
-  reader: SqlReader,
-  expression: string,
-  sql: string,
-  parameters: readonly SqlValue[],
-): Promise<TItem[]> {
-  const [row] = await reader.queryRows<{ items: string }>(
-    `SELECT json_group_array(${expression}) AS items FROM (${sql})`,
-    parameters,
-  );
-  return JSON.parse(row?.items ?? '[]') as TItem[];
-}
-
-function buildFromClause(filter: ContactFilter): { sql: string; parameters: SqlValue[] } {
-  const conditions = ['book_id = ?', 'deleted_at IS NULL'];
-  const parameters: SqlValue[] = [filter.bookId];
+function buildFromClause(filter: ContactFilter): SqlFragment {
+  const textCondition = buildQuickFilterCondition(filter.text ?? '');
+  const conditions = ['book_id = ?', 'deleted_at IS NULL', textCondition.sql];
+  const parameters = [filter.bookId, ...textCondition.parameters];
   if (filter.isFavoritesOnly) conditions.push('is_favorite = 1');
-  for (const spellings of parseFilterTerms(filter.text ?? '')) {
-    conditions.push(`(${spellings.map(() => 'instr(search_key, ?)').join(' OR ')})`);
-    parameters.push(...spellings);
-  }
   if (filter.groupId) {
     conditions.push(`id IN ${MEMBER_IDS}`);
     parameters.push(filter.groupId);
@@ -89,15 +72,14 @@ export function listContactSections(reader: SqlReader, filter: ContactFilter): P
 /** Returns the ids of all matching contacts, in list order. */
 export function listContactIds(reader: SqlReader, filter: ContactFilter): Promise<string[]> {
   const { sql, parameters } = buildFromClause(filter);
-  return queryJsonArray(reader, 'id', `SELECT id ${sql} ${LIST_ORDER}`, parameters);
+  return queryIds(reader, `SELECT id ${sql} ${LIST_ORDER}`, parameters);
 }
 
 /** Returns the ids of the live contacts in `scope`, in list order. */
 export function listScopeContactIds(reader: SqlReader, scope: ContactScope): Promise<string[]> {
   if (scope.kind !== 'selection') return listContactIds(reader, scope);
-  return queryJsonArray(
+  return queryIds(
     reader,
-    'id',
     // The unary plus makes SQLite look up each id instead of scanning the book.
     `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND +book_id = ? AND deleted_at IS NULL ${LIST_ORDER}`,
     [JSON.stringify(scope.contactIds), scope.bookId],
@@ -106,7 +88,6 @@ export function listScopeContactIds(reader: SqlReader, scope: ContactScope): Pro
 
 /** Returns list rows in the order of `contactIds`. Unknown ids are skipped. */
 export function listContactsByIds(reader: SqlReader, contactIds: readonly string[]): Promise<ListedContact[]> {
-  const sql = `SELECT ${LISTED_COLUMNS}
-    FROM json_each(?) AS requested CROSS JOIN contacts ON contacts.id = requested.value ORDER BY requested.key`;
+  const sql = `SELECT ${LISTED_COLUMNS} ${FROM_REQUESTED_CONTACTS}`;
   return queryJsonArray(reader, LISTED_CONTACT_JSON, sql, [JSON.stringify(contactIds)]);
 }

@@ -1,11 +1,9 @@
-import { splitIntoBatches } from '../domain/collections';
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type Contact, type PostalAddress } from '../domain/contact';
-import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
+import type { JobOptions } from '../domain/jobs';
 import { ADDRESS_KIND, COLUMN_BY_TEXT_FIELD, KIND_BY_LIST_FIELD } from './contactColumns';
 import type { SqlReader } from './database';
+import { queryContactJson } from './queries';
 import { toJsonBoolean } from './rows';
-
-const READ_BATCH_SIZE = 1000;
 
 type StoredEntry = [kind: string, label: string, value: string];
 
@@ -24,6 +22,8 @@ const CONTACT_JSON = `json_object(
 const ENTRIES_JSON = `(SELECT json_group_array(json_array(kind, label, field.value) ORDER BY position)
   FROM contact_fields AS field WHERE contact_id = contacts.id)`;
 
+const ROW_JSON = `json_array(${CONTACT_JSON}, ${ENTRIES_JSON})`;
+
 const LIST_FIELD_BY_KIND = new Map(LIST_FIELD_NAMES.map((fieldName) => [KIND_BY_LIST_FIELD[fieldName], fieldName]));
 
 function parseContactRow(rowJson: string): Contact {
@@ -37,24 +37,12 @@ function parseContactRow(rowJson: string): Contact {
 }
 
 /** Returns whole contacts in the order of `contactIds`, including those in Trash. Unknown ids are skipped. */
-export async function readContacts(
+export function readContacts(
   reader: SqlReader,
   contactIds: readonly string[],
-  { signal, onProgress }: JobOptions = {},
+  options?: JobOptions,
 ): Promise<Contact[]> {
-  const contacts: Contact[] = [];
-  for (const batchIds of splitIntoBatches(contactIds, READ_BATCH_SIZE)) {
-    if (contacts.length > 0) await yieldIfDue();
-    throwIfCancelled(signal);
-    const rows = await reader.queryRows<{ rowJson: string }>(
-      `SELECT json_array(${CONTACT_JSON}, ${ENTRIES_JSON}) AS rowJson
-       FROM json_each(?) AS requested CROSS JOIN contacts ON contacts.id = requested.value ORDER BY requested.key`,
-      [JSON.stringify(batchIds)],
-    );
-    for (const row of rows) contacts.push(parseContactRow(row.rowJson));
-    onProgress?.(contacts.length, contactIds.length);
-  }
-  return contacts;
+  return queryContactJson(reader, contactIds, { expression: ROW_JSON, parseJson: parseContactRow }, options);
 }
 
 /** Returns null when the contact does not exist or is in Trash. */

@@ -2,6 +2,7 @@ import { recordBookChange, undeleteBook } from './books';
 import { CONTACT_ROW_COLUMNS, type ContactBatch, type PreparedContacts } from './contactBatches';
 import type { Transaction } from './database';
 import { insertMissingGroups } from './groups';
+import { queryIds } from './queries';
 import { JSON_LIST, JSONB_ROWS } from './rows';
 
 // `WHERE true` resolves the parser's ambiguity between a join constraint and `ON CONFLICT`.
@@ -50,12 +51,9 @@ export async function writeContacts(
   await recordBookChange(transaction, bookId, time);
 }
 
-async function listBookIds(transaction: Transaction, contactIdsJson: string): Promise<string[]> {
-  const rows = await transaction.queryRows<{ bookId: string }>(
-    `SELECT DISTINCT book_id AS bookId FROM contacts WHERE id IN ${JSON_LIST}`,
-    [contactIdsJson],
-  );
-  return rows.map((row) => row.bookId);
+function listBookIds(transaction: Transaction, contactIdsJson: string): Promise<string[]> {
+  const sql = `SELECT DISTINCT book_id AS id FROM contacts WHERE contacts.id IN ${JSON_LIST}`;
+  return queryIds(transaction, sql, [contactIdsJson]);
 }
 
 export async function markContactsDeleted(

@@ -8,6 +8,7 @@ import {
 } from '../domain/deviceSync/deviceContact';
 import { yieldIfDue } from '../domain/jobs';
 import type { SqlReader, Transaction } from './database';
+import { queryIds } from './queries';
 import { JSON_LIST } from './rows';
 
 const BATCH_SIZE = 1000;
@@ -102,14 +103,14 @@ export async function deleteAllLinks(transaction: Transaction): Promise<void> {
 }
 
 /** Returns the unlinked contacts of `bookId` that are live, or that a sync moved to Trash. */
-export async function listLinkableContactIds(reader: SqlReader, bookId: string): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
+export function listLinkableContactIds(reader: SqlReader, bookId: string): Promise<string[]> {
+  return queryIds(
+    reader,
     `SELECT id FROM contacts WHERE book_id = ? AND id NOT IN (SELECT contact_id FROM device_links)
        AND (deleted_at IS NULL
          OR deleted_at = (SELECT trashed.deleted_at FROM contacts_trashed_by_sync AS trashed WHERE contact_id = id))`,
     [bookId],
   );
-  return rows.map((row) => row.id);
 }
 
 /** `time` must be the `deletedAt` of the contacts. */

@@ -1,7 +1,6 @@
 import { AppError } from '../domain/errors';
 import type { SqlDatabase } from '../platform/storage';
 import { createDatabase, type Database } from './database';
-import { MIGRATIONS } from './migrations';
 
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
@@ -11,10 +10,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA cache_size = -16000;`;
 
 /** Applies the pending migrations, each in one transaction. A database from a newer app is refused before any write. */
-export async function openDatabase(
-  connection: SqlDatabase,
-  migrations: readonly string[] = MIGRATIONS,
-): Promise<Database> {
+export async function openDatabase(connection: SqlDatabase, migrations: readonly string[]): Promise<Database> {
   const [versionRow] = await connection.queryRows<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = versionRow?.user_version ?? 0;
   if (storedVersion > migrations.length) {

@@ -1,16 +1,11 @@
 import type { SearchFieldName } from '../domain/advancedSearch';
 import { ADDRESS_PART_NAMES, type ListFieldName, type PostalAddress } from '../domain/contact';
 import { formatAddress, getFullName } from '../domain/names';
-import { ADDRESS_KIND, COLUMN_BY_TEXT_FIELD, KIND_BY_LIST_FIELD } from './contactColumns';
+import { ADDRESS_KIND, COLUMN_BY_TEXT_FIELD, KIND_BY_LIST_FIELD, selectEntryValues } from './contactColumns';
 import type { SqlReader } from './database';
 
 function isListField(fieldName: SearchFieldName): fieldName is ListFieldName {
   return fieldName in KIND_BY_LIST_FIELD;
-}
-
-function selectEntryValues(kind: string): string {
-  return `(SELECT json_group_array(field.value) FROM contact_fields AS field
-    WHERE contact_id = contacts.id AND kind = '${kind}')`;
 }
 
 /** Returns the SQL expression for the JSON array of one contact's stored values. */

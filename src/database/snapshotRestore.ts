@@ -1,27 +1,23 @@
 import { getGroupNameKey } from '../domain/group';
 import { insertBook } from './books';
 import type { SqlReader, Transaction } from './database';
+import { queryIds } from './queries';
 import { JSON_LIST } from './rows';
 
 /** Returns those of `contactIds` that belong to a book other than `bookId`, live or in Trash. */
-export async function listContactIdsOutsideBook(
+export function listContactIdsOutsideBook(
   reader: SqlReader,
   bookId: string,
   contactIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
-    `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND book_id <> ?`,
-    [JSON.stringify(contactIds), bookId],
-  );
-  return rows.map((row) => row.id);
+  return queryIds(reader, `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND book_id <> ?`, [
+    JSON.stringify(contactIds),
+    bookId,
+  ]);
 }
 
-export async function listTrashedContactIds(reader: SqlReader, bookId: string): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
-    'SELECT id FROM contacts WHERE book_id = ? AND deleted_at IS NOT NULL',
-    [bookId],
-  );
-  return rows.map((row) => row.id);
+export function listTrashedContactIds(reader: SqlReader, bookId: string): Promise<string[]> {
+  return queryIds(reader, 'SELECT id FROM contacts WHERE book_id = ? AND deleted_at IS NOT NULL', [bookId]);
 }
 
 /** Moves to Trash each live group of the book that `keptNames` does not name. The caller records the book change. */

@@ -1,24 +1,24 @@
 import { getGroupNameKey } from '../domain/group';
-import { parseFilterTerms } from '../domain/listKeys';
 import type { TrashItem, TrashItemKind, TrashSummary } from '../domain/trash';
 import { purgeDeletedBooks } from './books';
 import type { SqlReader, Transaction } from './database';
+import { queryIds, type SqlFragment } from './queries';
+import { buildQuickFilterCondition } from './quickFilter';
 import { JSON_LIST, type SqlRow } from './rows';
 
 const TABLE_BY_KIND: Record<TrashItemKind, string> = { contact: 'contacts', group: 'contact_groups' };
 
 /** Selects the deleted contacts and groups that match `filterText`. A group's `section_index` sorts it first. */
-function buildItemQuery(filterText: string): { sql: string; parameters: string[] } {
-  const terms = parseFilterTerms(filterText);
-  const termConditions = terms.map((spellings) => `AND (${spellings.map(() => 'instr(search_key, ?)').join(' OR ')})`);
+function buildItemQuery(filterText: string): SqlFragment {
+  const textCondition = buildQuickFilterCondition(filterText);
   return {
     sql: `SELECT 'contact' AS kind, id, book_id, deleted_at, display_name, subtitle, is_company, photo_hash,
             section_index, sort_key
-          FROM contacts WHERE deleted_at IS NOT NULL ${termConditions.join(' ')}
+          FROM contacts WHERE deleted_at IS NOT NULL AND ${textCondition.sql}
           UNION ALL
           SELECT 'group', id, book_id, deleted_at, name, '', 0, NULL, -1, name_key
           FROM contact_groups WHERE deleted_at IS NOT NULL AND instr(name_key, ?)`,
-    parameters: [...terms.flat(), getGroupNameKey(filterText)],
+    parameters: [...textCondition.parameters, getGroupNameKey(filterText)],
   };
 }
 
@@ -50,11 +50,8 @@ export async function listTrashPage(
   return rows.map((row) => ({ ...row, isCompany: row.isCompany === 1, isBookDeleted: row.isBookDeleted === 1 }));
 }
 
-export async function listTrashIds(reader: SqlReader, kind: TrashItemKind): Promise<string[]> {
-  const rows = await reader.queryRows<{ id: string }>(
-    `SELECT id FROM ${TABLE_BY_KIND[kind]} WHERE deleted_at IS NOT NULL`,
-  );
-  return rows.map((row) => row.id);
+export function listTrashIds(reader: SqlReader, kind: TrashItemKind): Promise<string[]> {
+  return queryIds(reader, `SELECT id FROM ${TABLE_BY_KIND[kind]} WHERE deleted_at IS NOT NULL`);
 }
 
 /** Counts the items that were deleted at or before `cutoffTime`. */

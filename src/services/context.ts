@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { MIGRATIONS } from '../database/migrations';
 import { openDatabase } from '../database/openDatabase';
 import type { DeviceAdapters } from '../platform/adapters';
 
@@ -12,6 +13,6 @@ export interface ServiceContext extends DeviceAdapters {
 export async function createServiceContext<TAdapters extends DeviceAdapters>(
   adapters: TAdapters,
 ): Promise<TAdapters & ServiceContext> {
-  const database = await openDatabase(await adapters.openSqlDatabase());
+  const database = await openDatabase(await adapters.openSqlDatabase(), MIGRATIONS);
   return { ...adapters, database, retainedPaths: new Set() };
 }
