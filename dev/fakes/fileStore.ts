@@ -1,5 +1,6 @@
 import { createEmitter, type Unsubscribe } from '../../src/domain/emitter';
 import type { FileStore } from '../../src/platform/storage';
+import { concatBytes } from '../../src/protocol/support/bytes';
 
 export const FAKE_FILE_URI_PREFIX = 'file:///documents/';
 
@@ -23,14 +24,7 @@ export function createFakeFileStore(): FakeFileStore {
 
   function findBytes(path: string): Uint8Array<ArrayBuffer> | undefined {
     const chunks = chunksByPath.get(path);
-    if (!chunks) return undefined;
-    const bytes = new Uint8Array(countBytes(chunks));
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return chunks && concatBytes(chunks);
   }
 
   function listDescendants(directory: string): string[] {

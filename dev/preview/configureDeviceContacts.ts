@@ -1,5 +1,6 @@
 import { del, get, getMany, keys, set, setMany } from 'idb-keyval';
 import { markBookLocal } from '../../src/database/books';
+import { waitForDelay } from '../../src/domain/delay';
 import { syncLocalBook } from '../../src/features/deviceContacts/services/syncLocalBook';
 import type { ContactAccess } from '../../src/platform/deviceContacts';
 import { createServiceContext } from '../../src/services/context';
@@ -92,7 +93,7 @@ function configureCalls({ adapters: { deviceContacts: store }, parameters }: Pre
   const { createContact } = store;
   let createCount = 0;
   store.createContact = async (values) => {
-    await new Promise((resolve) => setTimeout(resolve, CREATE_DELAY_MS));
+    await waitForDelay(CREATE_DELAY_MS);
     createCount += 1;
     if (hasParameterValue(parameters, 'fail', 'contactWrite') && createCount % FAILING_CREATE_INTERVAL === 0) {
       throw new Error('The URL parameter fail=contactWrite is set');

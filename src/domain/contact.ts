@@ -1,4 +1,4 @@
-export const NAME_FIELD_NAMES = [
+const NAME_FIELD_NAMES = [
   'namePrefix',
   'firstName',
   'middleName',

@@ -1,3 +1,5 @@
+import { waitForDelay } from './delay';
+
 const MAX_BLOCKING_TIME_MS = 40;
 const ITEMS_PER_CLOCK_CHECK = 50;
 
@@ -23,7 +25,7 @@ let lastYieldTime = 0;
 /** Lets the UI render and handle input when `MAX_BLOCKING_TIME_MS` have passed since any job last did so. */
 export async function yieldIfDue(): Promise<void> {
   if (Math.abs(Date.now() - lastYieldTime) < MAX_BLOCKING_TIME_MS) return;
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForDelay(0);
   lastYieldTime = Date.now();
 }
 

@@ -27,6 +27,11 @@ export function getNameKey(name: PersonName): string {
   return isCjkText(nameKey) ? nameKey.replace(/ /g, '') : nameKey;
 }
 
+/** Returns the normalized company, which stands in for the name key of a contact without a name. */
+export function getCompanyKey(company: string): string {
+  return foldCase(collapseWhitespace(company));
+}
+
 /** Returns the title under which a contact is listed, or '' when no field can serve as one. */
 export function getDisplayName(contact: ContactData): string {
   return (

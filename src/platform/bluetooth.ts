@@ -13,10 +13,12 @@ export class BluetoothError extends Error {
   }
 }
 
+export const ADVERTISEMENT_ID_PATTERN = /^[A-Z0-9]{4}$/;
+
 export interface BleAdvertisement {
   /** The system's handle for the peripheral. It changes when the peripheral rotates its address. */
   deviceId: string;
-  /** Four characters from A-Z and 0-9. */
+  /** Matches `ADVERTISEMENT_ID_PATTERN`. */
   advertisementId: string;
   rssi: number | null;
 }

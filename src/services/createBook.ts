@@ -20,24 +20,6 @@ export function createContactRecord(context: ServiceContext, contact: PortableCo
   return { ...contact, id: context.crypto.createUuid(), isReminderEnabled: contact.isReminderEnabled ?? false };
 }
 
-/** Creates a book whose contacts keep their ids. No other book may hold those ids, and the photos must be stored. */
-export async function createBookFromRecords(
-  context: ServiceContext,
-  content: BookContent<ContactRecord>,
-  source: BookSource,
-  options?: JobOptions,
-): Promise<AddressBook> {
-  const contacts = await prepareContacts(content.contacts, options);
-  const id = context.crypto.createUuid();
-  const createdAt = context.system.getCurrentTime();
-  return context.database.runTransaction(async (transaction) => {
-    await insertBook(transaction, { id, name: normalizeBookName(content.name), source, createdAt });
-    await insertMissingGroups(transaction, id, content.groups);
-    await writeContacts(transaction, id, contacts, createdAt);
-    return getBook(transaction, id);
-  });
-}
-
 /** Creates a book that holds a copy of `content`. `content.name` must not be blank. */
 export async function createBook(
   context: ServiceContext,
@@ -48,5 +30,13 @@ export async function createBook(
   assertContactCount(content.contacts.length);
   const contacts = await storeIncomingPhotos(context, content.contacts, options);
   const records = await mapWithYield(contacts, (contact) => createContactRecord(context, contact));
-  return createBookFromRecords(context, { ...content, contacts: records }, source, options);
+  const preparedContacts = await prepareContacts(records, options);
+  const id = context.crypto.createUuid();
+  const createdAt = context.system.getCurrentTime();
+  return context.database.runTransaction(async (transaction) => {
+    await insertBook(transaction, { id, name: normalizeBookName(content.name), source, createdAt });
+    await insertMissingGroups(transaction, id, content.groups);
+    await writeContacts(transaction, id, preparedContacts, createdAt);
+    return getBook(transaction, id);
+  });
 }

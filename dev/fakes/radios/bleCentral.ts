@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../../src/domain/delay';
 import {
   BluetoothError,
   type BleCentral,
@@ -54,7 +55,7 @@ function openConnection(radio: FakeRadio, peripheralId: string, listener: BleCon
     pendingAirTimeMs += (byteCount / conditions.bytesPerSecond) * 1000;
     if (pendingAirTimeMs < BURST_DURATION_MS) return;
     const startTime = Date.now();
-    await new Promise((resolve) => setTimeout(resolve, pendingAirTimeMs));
+    await waitForDelay(pendingAirTimeMs);
     pendingAirTimeMs = Math.max(pendingAirTimeMs - (Date.now() - startTime), -MAX_CATCH_UP_MS);
   }
 

@@ -100,7 +100,7 @@ export async function planSync(input: SyncInput): Promise<SyncPlan> {
   const hasLiveContact = (link: DeviceLink): boolean => liveContactById.has(link.contactId);
   const plan: SyncPlan = { changedContacts: [], deletedContactIds: [], links: [] };
 
-  function planMerge(resolvedLink: ResolvedLink, contact: ContactRecord): void {
+  function planLinkedContact(resolvedLink: ResolvedLink, contact: ContactRecord): void {
     const { mergedContact, mergedLink } = mergeLinkedContact(resolvedLink, contact, fieldNames);
     plan.links.push(mergedLink);
     if (!hasLiveContact(mergedLink) || hasChangedFields(contact, mergedContact))
@@ -110,7 +110,7 @@ export async function planSync(input: SyncInput): Promise<SyncPlan> {
   const resolution = await resolveLinks(input.links, input.deviceContacts, { hasFullAccess, hasLiveContact });
   await forEachWithYield(resolution.resolvedLinks, ({ link, deviceContact }) => {
     const contact = liveContactById.get(link.contactId);
-    if (contact) planMerge({ link, deviceContact }, contact);
+    if (contact) planLinkedContact({ link, deviceContact }, contact);
     // A pending removal keeps its baselines, so that the device's edits arrive if the contact is restored.
     else plan.links.push({ ...link, deviceContactId: deviceContact.deviceContactId });
   });
@@ -122,7 +122,7 @@ export async function planSync(input: SyncInput): Promise<SyncPlan> {
   const { newLinks, unknownDeviceContacts } = await linkKnownContacts(input, resolution.unlinkedDeviceContacts);
   await forEachWithYield(newLinks, ({ link, deviceContact }) => {
     const contact = liveContactById.get(link.contactId) ?? trashedContactById.get(link.contactId);
-    if (contact) planMerge({ link, deviceContact }, contact);
+    if (contact) planLinkedContact({ link, deviceContact }, contact);
     // The user deleted the contact after an interrupted write had added it.
     else plan.links.push({ ...link, appBaseline: deviceContact, deviceBaseline: deviceContact });
   });

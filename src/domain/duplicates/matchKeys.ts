@@ -1,10 +1,10 @@
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES, type ContactData } from '../contact';
 import { getAddressKey, getEntryKey } from '../contactLists';
-import { getNameKey } from '../names';
+import { getCompanyKey, getNameKey } from '../names';
 import { extractDigits, isDialable } from '../phone';
 import { createPhoneKeyResolver } from '../phoneMatching';
 import type { DuplicateKey } from '../settings';
-import { collapseWhitespace, foldCase } from '../text';
+import { foldCase } from '../text';
 
 const MIN_COMPARED_DIGIT_COUNT = 3;
 
@@ -27,7 +27,7 @@ function getEmailKey(email: string): string {
 
 /** A contact without a name is listed under its company, which therefore serves as its name. */
 function getListedNameKey(values: MatchValues): string {
-  return getNameKey(values) || foldCase(collapseWhitespace(values.company));
+  return getNameKey(values) || getCompanyKey(values.company);
 }
 
 /** Returns the function that lists the keys under which a contact matches others in one search. A key may repeat. */

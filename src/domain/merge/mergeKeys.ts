@@ -6,8 +6,8 @@ import {
   type TextFieldName,
 } from '../contact';
 import { getAddressKey, getEntryKey } from '../contactLists';
-import { getFullName, getNameKey } from '../names';
-import { collapseWhitespace, foldCase } from '../text';
+import { getCompanyKey, getFullName, getNameKey } from '../names';
+import { foldCase } from '../text';
 
 type ScalarFieldName = TextFieldName | 'birthday' | 'photoHash';
 
@@ -54,7 +54,7 @@ export function hasAllTokens(tokens: ReadonlySet<string>, requiredTokens: Readon
 export function getMergeKey(contact: ContactData): string {
   const nameKey = getNameKey(contact);
   if (nameKey !== '') return `name:${nameKey}`;
-  if (contact.company !== '') return `company:${foldCase(collapseWhitespace(contact.company))}`;
+  if (contact.company !== '') return `company:${getCompanyKey(contact.company)}`;
   const tokens = getPhoneAndEmailTokens(contact);
   return serializeTokens(tokens.size > 0 ? tokens : getContentTokens(contact));
 }

@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { BookContent, PortableContact } from '../../domain/book';
+import { splitIntoBatches } from '../../domain/collections';
 import { LIST_FIELD_NAMES, TEXT_FIELD_NAMES } from '../../domain/contact';
 
 export const ABOOK_CONTACT_SEPARATOR = ',\n';
@@ -30,9 +31,9 @@ export function serializeAbookContact(contact: PortableContact): string {
 /** Yields the document in chunks, so that the caller can write or compress it without holding all of the text. */
 export function* serializeAbook(content: BookContent): Generator<string> {
   yield serializeAbookHeader(content);
-  for (let startIndex = 0; startIndex < content.contacts.length; startIndex += CONTACTS_PER_CHUNK) {
-    const entries = content.contacts.slice(startIndex, startIndex + CONTACTS_PER_CHUNK).map(serializeAbookContact);
-    yield (startIndex === 0 ? '' : ABOOK_CONTACT_SEPARATOR) + entries.join(ABOOK_CONTACT_SEPARATOR);
+  for (const [index, batch] of splitIntoBatches(content.contacts, CONTACTS_PER_CHUNK).entries()) {
+    const entries = batch.map(serializeAbookContact).join(ABOOK_CONTACT_SEPARATOR);
+    yield index === 0 ? entries : ABOOK_CONTACT_SEPARATOR + entries;
   }
   yield ABOOK_FOOTER;
 }

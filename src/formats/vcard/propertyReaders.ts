@@ -1,3 +1,4 @@
+import { parseAppleLabel } from '../../domain/appleLabels';
 import type { ListFieldName, TextFieldName } from '../../domain/contact';
 import { findStandardLabel } from '../../domain/labels';
 import { addDate, addText } from '../contactValues';
@@ -14,7 +15,6 @@ import {
   readPhoto,
 } from './structuredReaders';
 import type { PropertyHeader } from './vcardHeader';
-import { parseAppleLabel } from './vcardLabels';
 import { unescapeText } from './vcardText';
 
 /** Properties that describe the file or the app that wrote it, and not the person. */

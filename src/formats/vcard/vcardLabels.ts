@@ -1,4 +1,4 @@
-import { findStandardLabel, STANDARD_LABELS } from '../../domain/labels';
+import { findStandardLabel } from '../../domain/labels';
 
 const TYPE_BY_LABEL = new Map([
   ['mobile', 'CELL'],
@@ -11,10 +11,6 @@ const TYPE_BY_LABEL = new Map([
   ['pager', 'PAGER'],
   ['other', 'OTHER'],
 ]);
-
-/** Labels that Apple and Google translate when they are written as `_$!<Spouse>!$_`. */
-const APPLE_LABELS = new Set<string>(['home', 'work', 'school', 'anniversary', ...STANDARD_LABELS.relations]);
-const APPLE_LABEL_PATTERN = /^_\$!<(.*)>!\$_$/;
 
 /** TYPE values that describe a medium or a preference, and not what the entry is for. */
 const NON_LABEL_TYPE_PATTERN = /^(?:pref|voice|internet|x400|text|msg|video|postal|parcel|dom|intl|)$/i;
@@ -34,14 +30,4 @@ export function getLabelForTypes(types: readonly string[]): string {
   if (lowerCaseLabels.includes('cell') || lowerCaseLabels.includes('iphone')) return 'mobile';
   if (lowerCaseLabels.includes('pager')) return 'pager';
   return labels.map(findStandardLabel).find(Boolean) ?? labels[0] ?? '';
-}
-
-export function serializeAppleLabel(label: string): string {
-  if (label === 'homepage') return '_$!<HomePage>!$_';
-  return APPLE_LABELS.has(label) ? `_$!<${label.charAt(0).toUpperCase()}${label.slice(1)}>!$_` : label;
-}
-
-export function parseAppleLabel(text: string): string {
-  const label = APPLE_LABEL_PATTERN.exec(text)?.[1] ?? text;
-  return findStandardLabel(label) ?? label;
 }

@@ -37,7 +37,7 @@ export function decodeQuotedPrintable(byteText: string): string {
     .replace(/=([0-9a-f]{2})/gi, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
 }
 
-function countUtf8Bytes(character: string): number {
+function countCharacterBytes(character: string): number {
   if (character.length === 2) return 4;
   if (character < '\u0080') return 1;
   return character < '\u0800' ? 2 : 3;
@@ -57,12 +57,12 @@ export function foldLine(line: string): string {
   let foldedLine = '';
   let byteCount = 0;
   for (const character of line) {
-    if (byteCount + countUtf8Bytes(character) > MAX_LINE_BYTE_COUNT) {
+    if (byteCount + countCharacterBytes(character) > MAX_LINE_BYTE_COUNT) {
       foldedLine += '\r\n ';
       byteCount = 1;
     }
     foldedLine += character;
-    byteCount += countUtf8Bytes(character);
+    byteCount += countCharacterBytes(character);
   }
   return foldedLine;
 }

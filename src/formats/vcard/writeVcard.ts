@@ -1,9 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { serializeAppleLabel } from '../../domain/appleLabels';
 import type { PortableContact } from '../../domain/book';
 import { ADDRESS_PART_NAMES, type LabeledValue } from '../../domain/contact';
 import { getDisplayName, getFullName } from '../../domain/names';
 import { OMITTED_YEAR } from '../dateText';
-import { findTypeForLabel, serializeAppleLabel } from './vcardLabels';
+import { findTypeForLabel } from './vcardLabels';
 import { escapeText, foldLine } from './vcardText';
 
 const PROPERTIES_WITH_TYPE = new Set(['TEL', 'EMAIL', 'URL', 'ADR']);

@@ -1,19 +1,14 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { createSerialQueue } from '../../domain/serialQueue';
 import type { ImageAdapter } from '../images';
+import { consumeCacheFile } from './cacheFiles';
 
 const JPEG_QUALITY = 0.8;
 
 async function encodeJpeg(image: ImageRef): Promise<Uint8Array> {
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  const cacheFile = new File(uri);
-  try {
-    return await cacheFile.bytes();
-  } finally {
-    cacheFile.delete();
-  }
+  return consumeCacheFile(uri);
 }
 
 const resizeImage: ImageAdapter['resizeImage'] = async (uri, maxDimension) => {

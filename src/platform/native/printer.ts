@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { createSerialQueue } from '../../domain/serialQueue';
 import type { PrintDocument, PrinterAdapter } from '../printer';
+import { consumeCacheFile } from './cacheFiles';
 
 function toPrintOptions({ html, page: { width, height, margin } }: PrintDocument): FilePrintOptions {
   return { html, width, height, margins: { top: margin, right: margin, bottom: margin, left: margin } };
@@ -14,12 +14,7 @@ function isCancellation(error: unknown): boolean {
 
 async function renderPdf(document: PrintDocument): Promise<Uint8Array> {
   const { uri } = await printToFileAsync(toPrintOptions(document));
-  const cacheFile = new File(uri);
-  try {
-    return await cacheFile.bytes();
-  } finally {
-    cacheFile.delete();
-  }
+  return consumeCacheFile(uri);
 }
 
 export function createNativePrinter(): PrinterAdapter {

@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../domain/delay';
 import { throwIfCancelled } from '../../domain/jobs';
 import { createSerialQueue } from '../../domain/serialQueue';
 import type { BleCentral } from '../../platform/bluetooth';
@@ -85,7 +86,7 @@ export function createConnector(bleCentral: BleCentral, crypto: CryptoProvider):
       }
       // The receiver may have rotated its address. Android throttles frequent scans, so there is only one.
       if (attemptCount === 1) deviceId = await resolveDeviceId(bleCentral, peer, signal);
-      await new Promise((resolve) => setTimeout(resolve, CONNECT_RETRY_DELAY_MS));
+      await waitForDelay(CONNECT_RETRY_DELAY_MS);
     }
   }
 

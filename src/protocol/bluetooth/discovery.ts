@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../domain/emitter';
-import type { BleAdvertisement, BleCentral } from '../../platform/bluetooth';
+import { ADVERTISEMENT_ID_PATTERN, type BleAdvertisement, type BleCentral } from '../../platform/bluetooth';
 import type { CryptoProvider } from '../../platform/crypto';
 import { createCondition } from '../support/condition';
 import { startTimeout, type Timeout } from '../support/timeout';
@@ -7,7 +7,6 @@ import { startTimeout, type Timeout } from '../support/timeout';
 /** 32 characters, without 0, 1, I and O, which are easily confused. */
 const ADVERTISEMENT_ID_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 const ADVERTISEMENT_ID_LENGTH = 4;
-const ADVERTISEMENT_ID_PATTERN = /^[A-Z0-9]{4}$/;
 const PEER_EXPIRY_MS = 8000;
 const MAX_PEER_COUNT = 20;
 const RESCAN_TIMEOUT_MS = 3000;

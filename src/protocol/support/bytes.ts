@@ -15,7 +15,7 @@ export function decodeUint32(bytes: Uint8Array): number {
   return createDataView(bytes).getUint32(0);
 }
 
-export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
+export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {

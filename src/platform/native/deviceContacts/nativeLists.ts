@@ -9,14 +9,13 @@ import type {
   NewRelation,
   NewUrlAddress,
 } from 'expo-contacts';
+import { parseAppleLabel } from '../../../domain/appleLabels';
 import type { LabeledValue, PostalAddress } from '../../../domain/contact';
 import { getLabeledValueKey, listEntryChanges, type Entry } from '../../../domain/deviceSync/entryChanges';
-import { findStandardLabel } from '../../../domain/labels';
 import { normalizePhone } from '../../../domain/phone';
 import { sanitizeText } from '../../../domain/text';
 import { fromNativeDate, toNativeDate } from './nativeDates';
 
-const APPLE_LABEL_PATTERN = /^_\$!<(.*)>!\$_$/;
 const SERVICE_NAMES = ['WeChat', 'QQ', 'WhatsApp', 'Telegram', 'Signal', 'Skype'];
 
 type StoredRow<TRow> = TRow & { id: string };
@@ -37,8 +36,7 @@ function readText(text: string | null | undefined): string {
 }
 
 function readLabel(nativeLabel: string | undefined): string {
-  const label = readText(nativeLabel).replace(APPLE_LABEL_PATTERN, '$1');
-  return findStandardLabel(label) ?? label;
+  return parseAppleLabel(readText(nativeLabel));
 }
 
 export const PHONE_LIST: NativeList<NewPhone> = {

@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 import Peripheral, { Permission, Property, type WriteEvent } from 'react-native-multi-ble-peripheral';
+import { waitForDelay } from '../../../domain/delay';
 import { createSerialQueue } from '../../../domain/serialQueue';
 import { BluetoothError, type BleAdvertiser, type BlePeripheral } from '../../bluetooth';
 import { assertPoweredOn } from './bluetoothAccess';
@@ -11,7 +12,7 @@ import {
   SERVICE_UUID,
   WRITE_CHARACTERISTIC_UUID,
 } from './gattProfile';
-import { applyTimeout, waitForDelay } from './timeouts';
+import { applyTimeout } from './timeouts';
 
 const START_TIMEOUT_MS = 10_000;
 const MAX_NOTIFY_ATTEMPTS = 4;

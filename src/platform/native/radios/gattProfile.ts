@@ -1,4 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { ADVERTISEMENT_ID_PATTERN } from '../../bluetooth';
 
 export const SERVICE_UUID = '7c3a0001-5e1f-4b8d-9a62-c4d0f1e8b735';
 /** Central to peripheral. Android would let a notification overwrite a pending write on a shared characteristic. */
@@ -8,8 +9,6 @@ export const NOTIFY_CHARACTERISTIC_UUID = '7c3a0003-5e1f-4b8d-9a62-c4d0f1e8b735'
 
 /** The company identifier that the Bluetooth SIG leaves unassigned. */
 export const MANUFACTURER_ID = 0xffff;
-
-const ADVERTISEMENT_ID_PATTERN = /^[A-Z0-9]{4}$/;
 
 /** Returns base64 without the company identifier, which Android prepends. */
 export function encodeManufacturerData(advertisementId: string): string {

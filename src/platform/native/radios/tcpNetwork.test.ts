@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { createTcpPhone, LOOPBACK_HOST } from '../../../../test/nativeModules/tcpSockets';
+import { waitForDelay } from '../../../domain/delay';
 import type { TcpConnectOptions, TcpSocket } from '../../tcp';
 
 function readUntilClosed(socket: TcpSocket): Promise<Buffer> {

@@ -1,9 +1,10 @@
 import { getIpAddressAsync } from 'expo-network';
 import { Platform } from 'react-native';
 import TcpSockets from 'react-native-tcp-socket';
+import { waitForDelay } from '../../../domain/delay';
 import type { TcpConnectOptions, TcpServer, TcpSocket } from '../../tcp';
 import { wrapSocket } from './tcpSocket';
-import { applyTimeout, waitForDelay } from './timeouts';
+import { applyTimeout } from './timeouts';
 
 const CONSENT_RETRY_DELAY_MS = 500;
 

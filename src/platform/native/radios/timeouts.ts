@@ -1,7 +1,3 @@
-export function waitForDelay(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
-}
-
 /** Rejects when `operation` is still pending after `timeoutMs`. The operation itself is not cancelled. */
 export function applyTimeout<TResult>(
   operation: Promise<TResult>,
