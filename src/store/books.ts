@@ -17,10 +17,16 @@ export function useBook(bookId: string): UseQueryResult<AddressBook | null> {
   return useBookSelection((books) => books.find((book) => book.id === bookId) ?? null);
 }
 
-/** Returns the book that the Contacts tab and the tools work on. It is null only when there are no books. */
-export function useActiveBook(): UseQueryResult<AddressBook | null> {
+/**
+ * Returns the book that the Contacts tab and the tools work on, or the book `overrideBookId` while that exists. It is
+ * null only when there are no books.
+ */
+export function useActiveBook(overrideBookId?: string): UseQueryResult<AddressBook | null> {
   const activeBookId = useScreenState((state) => state.activeBookId);
-  return useBookSelection((books) => books.find((book) => book.id === activeBookId) ?? books[0] ?? null);
+  return useBookSelection(
+    (books) =>
+      books.find(({ id }) => id === overrideBookId) ?? books.find(({ id }) => id === activeBookId) ?? books[0] ?? null,
+  );
 }
 
 /** Returns a function that closes every flow and shows a book in the Contacts tab. */

@@ -1,10 +1,9 @@
-import type { Dispatch, ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookPicker } from '../../../../components/pickers/useBookPicker';
 import type { AddressBook, ContactScope } from '../../../../domain/book';
 import { showTab, useAppNavigation } from '../../../../navigation/navigation';
 import { useActiveBook } from '../../../../store/books';
-import { useScreenState } from '../../../../store/screenState';
 import { Banner } from '../../../../ui/Banner';
 import { BookCover, ShelfMark } from '../../../../ui/BookCover';
 import { Button } from '../../../../ui/Button';
@@ -24,13 +23,17 @@ interface RecipientsStepProps {
   dispatch: Dispatch<FlowEvent>;
 }
 
-function RecipientsBody({ book, previousScope, dispatch }: RecipientsStepProps & { book: AddressBook }): ReactNode {
+interface RecipientsBodyProps extends RecipientsStepProps {
+  book: AddressBook;
+  onChangeBook: (bookId: string) => void;
+}
+
+function RecipientsBody({ book, onChangeBook, previousScope, dispatch }: RecipientsBodyProps): ReactNode {
   const { t } = useTranslation();
   const pickBook = useBookPicker();
-  const setActiveBookId = useScreenState((state) => state.setActiveBookId);
   const changeBook = useAction(async () => {
     const chosenBook = await pickBook({ title: t('messages.recipients.changeBook'), selectedBookId: book.id });
-    if (chosenBook) setActiveBookId(chosenBook.id);
+    if (chosenBook) onChangeBook(chosenBook.id);
   });
 
   const bookCard = (
@@ -70,7 +73,8 @@ function RecipientsBody({ book, previousScope, dispatch }: RecipientsStepProps &
 export function RecipientsStep(props: RecipientsStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const activeBookQuery = useActiveBook();
+  const [chosenBookId, setChosenBookId] = useState(props.previousScope?.bookId);
+  const bookQuery = useActiveBook(chosenBookId);
   const emptyState = (
     <EmptyState
       picture={<ShelfMark />}
@@ -82,8 +86,8 @@ export function RecipientsStep(props: RecipientsStepProps): ReactNode {
   );
   return (
     <Screen header={<FlowHeader step="recipients" />}>
-      <QueryView query={activeBookQuery}>
-        {(book) => (book ? <RecipientsBody book={book} {...props} /> : emptyState)}
+      <QueryView query={bookQuery}>
+        {(book) => (book ? <RecipientsBody book={book} onChangeBook={setChosenBookId} {...props} /> : emptyState)}
       </QueryView>
     </Screen>
   );

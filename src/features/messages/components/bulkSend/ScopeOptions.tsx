@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupAvatar } from '../../../../components/groups/GroupAvatar';
 import { useContactPicker } from '../../../../components/pickers/useContactPicker';
 import type { AddressBook, ContactScope } from '../../../../domain/book';
 import { useGroups } from '../../../../store/groups';
-import { getStableTone } from '../../../../ui/Avatar';
 import { Card } from '../../../../ui/Card';
 import { CardList } from '../../../../ui/CardList';
 import { IconCircle } from '../../../../ui/Icon';
@@ -26,7 +26,7 @@ export function ScopeOptions({ book, header, previousScope, onChoose }: ScopeOpt
   const pickContacts = useContactPicker();
   const chooseContacts = useAction(async () => {
     const contactIds = await pickContacts({
-      title: t('messages.recipients.choose'),
+      title: t('contactList.choose'),
       confirmLabel: t('common.next'),
       filter: { bookId },
       initialIds:
@@ -41,7 +41,7 @@ export function ScopeOptions({ book, header, previousScope, onChoose }: ScopeOpt
       <Card>
         <Row
           leading={<IconCircle name="person-search" />}
-          title={t('messages.recipients.choose')}
+          title={t('contactList.choose')}
           subtitle={t('messages.recipients.chooseHint')}
           hasChevron
           onPress={chooseContacts.run}
@@ -64,7 +64,7 @@ export function ScopeOptions({ book, header, previousScope, onChoose }: ScopeOpt
       getKey={(group) => group.id}
       renderItem={(group) => (
         <Row
-          leading={<IconCircle name="groups" tone={getStableTone(group.name)} />}
+          leading={<GroupAvatar name={group.name} />}
           title={group.name}
           subtitle={t('common.contactCount', { count: group.memberCount })}
           hasChevron={group.memberCount > 0}

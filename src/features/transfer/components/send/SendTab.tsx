@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookPicker } from '../../../../components/pickers/useBookPicker';
 import { useContactPicker } from '../../../../components/pickers/useContactPicker';
 import type { AddressBook, ContactScope } from '../../../../domain/book';
-import { useActiveBook, useBooks } from '../../../../store/books';
+import { useActiveBook } from '../../../../store/books';
 import { ShelfMark } from '../../../../ui/BookCover';
 import { Button } from '../../../../ui/Button';
 import { EmptyState } from '../../../../ui/EmptyState';
@@ -12,30 +12,31 @@ import { useSheets } from '../../../../ui/sheets/useSheets';
 import { useAction } from '../../../../ui/useAction';
 import { SendPanel } from './SendPanel';
 
-function ScopeChooser({ activeBook }: { activeBook: AddressBook }): ReactNode {
+interface ScopeChooserProps {
+  book: AddressBook;
+  scope: ContactScope;
+  onChange: (scope: ContactScope) => void;
+}
+
+function ScopeChooser({ book, scope, onChange }: ScopeChooserProps): ReactNode {
   const { t } = useTranslation();
   const { showActions } = useSheets();
   const pickBook = useBookPicker();
   const pickContacts = useContactPicker();
-  const [chosenScope, setChosenScope] = useState<ContactScope | null>(null);
-  // The chosen book can be deleted while this tab stays mounted.
-  const chosenBook = useBooks().data?.find(({ id }) => id === chosenScope?.bookId);
-  const book = chosenBook ?? activeBook;
-  const scope: ContactScope = chosenBook && chosenScope ? chosenScope : { kind: 'book', bookId: book.id };
 
   async function chooseBook(): Promise<void> {
     const pickedBook = await pickBook({ title: t('transfer.scope.chooseBook'), selectedBookId: book.id });
-    if (pickedBook) setChosenScope({ kind: 'book', bookId: pickedBook.id });
+    if (pickedBook) onChange({ kind: 'book', bookId: pickedBook.id });
   }
 
   async function chooseContacts(): Promise<void> {
     const contactIds = await pickContacts({
-      title: t('transfer.scope.chooseContacts'),
+      title: t('contactList.choose'),
       confirmLabel: t('common.done'),
       filter: { bookId: book.id },
       initialIds: scope.kind === 'selection' ? scope.contactIds : [],
     });
-    if (contactIds) setChosenScope({ kind: 'selection', bookId: book.id, contactIds });
+    if (contactIds) onChange({ kind: 'selection', bookId: book.id, contactIds });
   }
 
   const changeScope = useAction(() =>
@@ -65,11 +66,19 @@ function ScopeChooser({ activeBook }: { activeBook: AddressBook }): ReactNode {
 /** The Send half of the Transfer tab. It starts with the active book. */
 export function SendTab({ onReceive }: { onReceive: () => void }): ReactNode {
   const { t } = useTranslation();
+  const [chosenScope, setChosenScope] = useState<ContactScope>();
+  const bookQuery = useActiveBook(chosenScope?.bookId);
+
+  /** The book of `chosenScope` can be deleted while this tab stays mounted. */
+  function getScope(bookId: string): ContactScope {
+    return chosenScope?.bookId === bookId ? chosenScope : { kind: 'book', bookId };
+  }
+
   return (
-    <QueryView query={useActiveBook()}>
-      {(activeBook) =>
-        activeBook ? (
-          <ScopeChooser activeBook={activeBook} />
+    <QueryView query={bookQuery}>
+      {(book) =>
+        book ? (
+          <ScopeChooser book={book} scope={getScope(book.id)} onChange={setChosenScope} />
         ) : (
           <EmptyState
             picture={<ShelfMark />}
