@@ -40,7 +40,7 @@ test('merge', async ({ page }) => {
   await page.mouse.wheel(0, 400);
   await captureScreen(page, 'merge-keep-both');
   await pressControl(page, 'Merge');
-  await expect(page.getByText('Merged into Local')).toBeVisible();
+  await expect(page.getByText('Merged into “Local”')).toBeVisible();
   await captureScreen(page, 'merge-done');
   await openTab(page, 'More');
   await pressControl(page, /^Harbor Choir/);

@@ -66,11 +66,11 @@ test('transfers that do not complete', async ({ page: sender }) => {
   await pressOnPhone(receiver, 'Reject');
   await captureState(sender, 'Transfer rejected', 'rejected');
 
-  await pressOnPhone(sender, 'Try again');
+  await pressOnPhone(sender, 'Retry');
   await pressOnPhone(sender, 'Codes differ');
   await captureState(receiver, 'The codes didn’t match', 'codes-differ');
 
-  await pressOnPhone(sender, 'Try again');
+  await pressOnPhone(sender, 'Retry');
   await pressOnPhone(sender, 'Codes match');
   await pressOnPhone(receiver, 'Accept');
   await pressOnPhone(receiver, 'Close');
@@ -78,12 +78,12 @@ test('transfers that do not complete', async ({ page: sender }) => {
   await pressOnPhone(receiver, 'Stop');
   await captureState(sender, 'Transfer canceled', 'canceled');
 
-  await pressOnPhone(sender, 'Try again');
+  await pressOnPhone(sender, 'Retry');
   await pressOnPhone(sender, 'Codes match');
   await receiver.close();
   await captureState(sender, 'Transfer failed', 'disconnected');
 
-  await pressOnPhone(sender, 'Try again');
+  await pressOnPhone(sender, 'Retry');
   await captureState(sender, /^Connecting to/, 'connecting');
   await captureState(sender, /^Couldn’t reach/, 'unreachable');
 });

@@ -6,7 +6,25 @@ import { formatCalendarDate } from '../i18n/formatDates';
 import { formatLabel, formatPhone } from '../i18n/formatValues';
 import type { IconName } from '../ui/Icon';
 
-export const ICON_BY_FIELD: Record<RepeatableFieldName, IconName> = {
+export const ICON_BY_FIELD: Record<keyof ContactData | 'fullName', IconName> = {
+  fullName: 'person',
+  namePrefix: 'person',
+  firstName: 'person',
+  middleName: 'person',
+  lastName: 'person',
+  nameSuffix: 'person',
+  nickname: 'person',
+  phoneticFirstName: 'record-voice-over',
+  phoneticMiddleName: 'record-voice-over',
+  phoneticLastName: 'record-voice-over',
+  company: 'business',
+  department: 'business',
+  jobTitle: 'work',
+  birthday: 'cake',
+  notes: 'notes',
+  photoHash: 'photo-camera',
+  groups: 'group',
+  isFavorite: 'star',
   phones: 'call',
   emails: 'email',
   addresses: 'place',
@@ -17,12 +35,19 @@ export const ICON_BY_FIELD: Record<RepeatableFieldName, IconName> = {
   customFields: 'label',
 };
 
-/** One entry of a repeatable field, ready for display. */
-export interface DisplayedEntry {
-  fieldName: RepeatableFieldName;
+export interface DisplayedField {
   icon: IconName;
   label: string;
   text: string;
+}
+
+export function describeField(fieldName: keyof typeof ICON_BY_FIELD, text: string): DisplayedField {
+  return { icon: ICON_BY_FIELD[fieldName], label: i18n.t(`fields.names.${fieldName}`), text };
+}
+
+/** One entry of a repeatable field, ready for display. */
+export interface DisplayedEntry extends DisplayedField {
+  fieldName: RepeatableFieldName;
   /** The stored value, or the one-line form of an address. */
   value: string;
   canReceiveSms: boolean;

@@ -57,6 +57,8 @@ export interface ContactListState {
   source: ContactSource;
   /** Keeps the previous source's rows while those of a new source load. */
   firstPageQuery: UseQueryResult<FirstPage>;
+  /** Runs only when there is more than one page. */
+  sectionsQuery: UseQueryResult<ContactSection[]>;
   /** Covers only the first page until all contacts are counted. */
   sections: ContactSection[];
   /** Undefined until all contacts are counted. */
@@ -89,6 +91,7 @@ export function useContactList(source: ContactSource): ContactListState {
   return {
     source: shownSource,
     firstPageQuery,
+    sectionsQuery,
     sections: allSections ?? pageSections ?? [],
     contactCount: shownSource.contactCount ?? allSections?.reduce((sum, section) => sum + section.contactCount, 0),
   };

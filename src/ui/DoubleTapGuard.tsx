@@ -2,7 +2,7 @@ import { createContext, useCallback, useEffect, useState, type ReactNode } from 
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 /** The longest pause between the two halves of a double tap, as Android's `ViewConfiguration` defines it. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** `Touchable` reports each press to the guard around it. */
 export const PressListenerContext = createContext<(() => void) | null>(null);

@@ -5,7 +5,7 @@ import { getRowLabel, ROW_LAYOUT, RowContent, useHasRoomForLeading, type RowCont
 import { SPACING } from './theme/metrics';
 import { Touchable } from './Touchable';
 
-interface RowProps extends RowContentProps {
+export interface RowProps extends RowContentProps {
   /** Passive content at the end, such as a badge. */
   trailing?: ReactNode;
   /** A control at the end. It sits outside the row's own target, so that screen readers reach it. */

@@ -12,7 +12,7 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** Shows the requested value while it is being saved. `Switch` alone flicks back until `isOn` changes. */
+/** Shows the requested value while it is being saved. `Switch` alone reverts until `isOn` changes. */
 export function Toggle({ label, isOn, isDisabled, onChange }: ToggleProps): ReactNode {
   const colors = useColors();
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);

@@ -87,7 +87,7 @@ describe('with two phones', () => {
     await senderApp.findByText(CODE_PATTERN);
     await performAndFlush(sender.radio.connectionLoss.emit);
 
-    await pressControl('Try again', 'button', senderApp);
+    await pressControl('Retry', 'button', senderApp);
     await pressControl('Codes match', 'button', senderApp);
     await pressControl('Accept', 'button', receiverApp);
 

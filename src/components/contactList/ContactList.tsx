@@ -9,6 +9,7 @@ import { SECTION_TITLES } from '../../domain/listKeys';
 import { useListedContact, type ContactListState, type FirstPage } from '../../store/contactList';
 import type { SelectionStore } from '../../store/selection';
 import { CardSegment } from '../../ui/Card';
+import { ErrorState } from '../../ui/ErrorState';
 import { QueryView } from '../../ui/QueryView';
 import { useContentBottomPadding } from '../../ui/Screen';
 import { SkeletonRow } from '../../ui/Skeleton';
@@ -146,6 +147,9 @@ function LoadedContactList({
 
 /** A virtualized contact list of any length, with its loading, error and empty states. */
 export function ContactList({ list, ...options }: ListOptions & { list: ContactListState }): ReactNode {
+  const { error, refetch } = list.sectionsQuery;
+  // Without the section counts, the first page would look like the whole list.
+  if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   return (
     <QueryView query={list.firstPageQuery}>
       {(firstPage) => <LoadedContactList {...options} firstPage={firstPage} sections={list.sections} />}

@@ -6,32 +6,22 @@ import { formatCalendarDate } from '../../i18n/formatDates';
 import { formatDisplayName } from '../../i18n/formatValues';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
-import { Icon, type IconName } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { ContactAvatar } from '../ContactAvatar';
-import { describeEntries } from '../contactFields';
+import { describeEntries, describeField, type DisplayedField } from '../contactFields';
+import { FieldRow } from '../FieldRow';
+import { GroupBadges } from '../groups/GroupBadges';
 
-/** Null marks the fields that the heading shows. */
-const ICON_BY_TEXT_FIELD: Record<TextFieldName, IconName | null> = {
-  firstName: null,
-  middleName: null,
-  lastName: null,
-  namePrefix: 'person',
-  nameSuffix: 'person',
-  nickname: 'person',
-  phoneticFirstName: 'record-voice-over',
-  phoneticMiddleName: 'record-voice-over',
-  phoneticLastName: 'record-voice-over',
-  company: 'business',
-  department: 'business',
-  jobTitle: 'work',
-  notes: 'notes',
-};
+const HEADING_FIELD_NAMES: readonly TextFieldName[] = ['firstName', 'middleName', 'lastName'];
 
-function FieldRow({ icon, label, text }: { icon: IconName; label: string; text: string }): ReactNode {
-  return <Row leading={<Icon name={icon} size={20} />} overline={label} title={text} isTitleSelectable />;
+function listFields(contact: ContactData): DisplayedField[] {
+  const textFieldNames = TEXT_FIELD_NAMES.filter((name) => contact[name] !== '' && !HEADING_FIELD_NAMES.includes(name));
+  return [
+    ...describeEntries(contact),
+    ...(contact.birthday ? [describeField('birthday', formatCalendarDate(contact.birthday))] : []),
+    ...textFieldNames.map((name) => describeField(name, contact[name])),
+  ];
 }
 
 /** Shows every field of `contact`, and offers no actions. */
@@ -43,18 +33,7 @@ export function ContactPreviewSheet({
   summary: ContactSummary;
 }): ReactNode {
   const { t } = useTranslation();
-  const rows = describeEntries(contact).map((entry, index) => <FieldRow key={index} {...entry} />);
-  if (contact.birthday) {
-    const text = formatCalendarDate(contact.birthday);
-    rows.push(<FieldRow key="birthday" icon="cake" label={t('fields.names.birthday')} text={text} />);
-  }
-  for (const fieldName of TEXT_FIELD_NAMES) {
-    const icon = ICON_BY_TEXT_FIELD[fieldName];
-    if (!icon || contact[fieldName] === '') continue;
-    rows.push(
-      <FieldRow key={fieldName} icon={icon} label={t(`fields.names.${fieldName}`)} text={contact[fieldName]} />,
-    );
-  }
+  const rows = listFields(contact).map((field, index) => <FieldRow key={index} {...field} />);
 
   return (
     <>
@@ -64,13 +43,7 @@ export function ContactPreviewSheet({
           <Text role="heading" variant="sheetTitle">
             {formatDisplayName(summary.displayName)}
           </Text>
-          {contact.groups.length > 0 && (
-            <View style={styles.groups}>
-              {contact.groups.map((name) => (
-                <Badge key={name} label={name} />
-              ))}
-            </View>
-          )}
+          <GroupBadges names={contact.groups} />
         </View>
         {contact.isFavorite && <Badge tone="warning" label={t('fields.names.isFavorite')} />}
       </View>
@@ -81,6 +54,5 @@ export function ContactPreviewSheet({
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  texts: { flex: 1 },
 });

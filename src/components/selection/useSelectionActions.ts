@@ -7,7 +7,7 @@ import type { IconName } from '../../ui/Icon';
 import type { OptionAppearance } from '../../ui/sheets/OptionSheet';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useTrashContacts } from '../deletion/useTrashContacts';
-import { useExportContacts } from '../fileExport/useExportContacts';
+import { useScopeActions } from '../useScopeActions';
 import { useAddToGroup } from './useAddToGroup';
 import { useRelocateContacts } from './useRelocateContacts';
 
@@ -36,19 +36,15 @@ export function useSelectionActions({ bookId, selectionStore }: SelectionTarget)
   const navigation = useAppNavigation();
   const { showActions } = useSheets();
   const addToGroup = useAddToGroup();
-  const exportContacts = useExportContacts();
+  const { messageAction, transferAction, printAction, exportAction } = useScopeActions();
   const relocateContacts = useRelocateContacts();
   const trashContacts = useTrashContacts();
 
   const barActions: SelectionAction[] = [
     { label: t('selection.addToGroup'), icon: 'group-add', run: ({ contactIds }) => addToGroup(bookId, contactIds) },
-    { label: t('selection.message'), icon: 'send', run: (scope) => navigation.navigate('BulkSend', { scope }) },
-    {
-      label: t('selection.transfer'),
-      icon: 'swap-horiz',
-      run: (scope) => navigation.navigate('SendContacts', { scope }),
-    },
-    { label: t('selection.print'), icon: 'print', run: (scope) => navigation.navigate('Print', { scope }) },
+    messageAction,
+    transferAction,
+    printAction,
     { label: t('common.delete'), icon: 'delete', tone: 'danger', run: ({ contactIds }) => trashContacts(contactIds) },
   ];
 
@@ -57,7 +53,7 @@ export function useSelectionActions({ bookId, selectionStore }: SelectionTarget)
     return [
       { label: t('selection.move.action'), icon: 'drive-file-move', run: (scope) => relocateContacts('move', scope) },
       { label: t('selection.copy.action'), icon: 'content-copy', run: (scope) => relocateContacts('copy', scope) },
-      { label: t('selection.export'), icon: 'ios-share', run: exportContacts },
+      exportAction,
       {
         label: t('selection.merge'),
         icon: 'merge-type',

@@ -2,6 +2,11 @@ export const backups = {
   title: 'Backups',
   snapshots: 'Snapshots',
   deletedBook: '{{name}} (deleted)',
+  missingBook: {
+    title: 'This book is gone',
+    message: 'It was deleted. You can restore it from Backups.',
+    action: 'Open Backups',
+  },
   status: {
     upToDate: 'Snapshots are up to date',
     changed_one: '{{count, number}} book has new changes',
@@ -38,7 +43,7 @@ export const backups = {
     progress: 'Restoring “{{name}}”',
     done: 'Restored “{{name}}”',
   },
-  merge: { action: 'Merge into a book', hint: 'Bring contacts back and remove none', source: 'Snapshot of “{{name}}”' },
+  merge: { hint: 'Bring contacts back and remove none', source: 'Snapshot of “{{name}}”' },
   exportHint: 'By e-mail, message or another app',
   delete: {
     title: 'Delete this snapshot?',

@@ -1,6 +1,7 @@
 export const contactList = {
   searchPlaceholder: 'Name, number or company',
   sectionIndex: 'Jump to letter',
+  choose: 'Choose contacts',
   select: 'Select',
   showAll: 'Show all contacts',
   noMatches: {

@@ -3,7 +3,6 @@ export const contacts = {
   switchBookFrom: 'Switch book, now {{name}}',
   addContact: 'Add contact',
   newContact: 'New contact',
-  advancedSearch: 'Advanced search',
   openGroup: 'Open group',
   favorites: 'Favorites',
   empty: { title: 'No contacts yet', message: 'Add someone, or bring people in from a vCard, CSV or Excel file.' },

@@ -95,7 +95,8 @@ export const deviceContacts = {
       skipped: 'Not removed, because another change failed.',
     },
     unstored: 'Written without: {{fields}}',
-    goingBack: 'To undo this, open Backups, restore the {{time}} snapshot of “{{name}}” and write it to the phone.',
-    reviewRest: 'Review the rest',
+    undoInstructions:
+      'To undo this, open Backups, restore the {{time}} snapshot of “{{name}}” and write it to the phone.',
+    reviewRemaining: 'Review the rest',
   },
 } as const;

@@ -1,5 +1,7 @@
 export const groups = {
   title: 'Groups',
+  groupCount_one: '{{count, number}} group',
+  groupCount_other: '{{count, number}} groups',
   summary_one: '{{count, number}} group in “{{name}}”',
   summary_other: '{{count, number}} groups in “{{name}}”',
   memberCount_one: '{{count, number}} member',
@@ -29,6 +31,6 @@ export const groups = {
     message: 'Put people in a group to message, transfer or print them together.',
     action: 'Create a group',
   },
-  noMembers: { title: 'No members yet', message: 'Choose who belongs in this group.', action: 'Choose contacts' },
+  noMembers: { title: 'No members yet', message: 'Choose who belongs in this group.' },
   missing: { title: 'This group is gone', message: 'It was deleted. You can look for it in Trash.' },
 } as const;

@@ -1,5 +1,6 @@
 export const merge = {
   title: 'Review merge',
+  action: 'Merge into a book',
   target: 'Merge into {{name}}',
   changeTarget: 'Change the book to merge into',
   pickTarget: 'Merge into',
@@ -17,13 +18,13 @@ export const merge = {
   photoReplaced: 'New photo replaces yours',
   newGroups_one: '{{count, number}} new group will be created.',
   newGroups_other: '{{count, number}} new groups will be created.',
-  snapshotNotice: 'Nothing is removed. A snapshot of {{name}} is saved first, so you can go back.',
+  snapshotNotice: 'Nothing is removed. A snapshot of “{{name}}” is saved first, so you can go back.',
   confirm: 'Merge',
-  merging: 'Merging into {{name}}',
-  merged: 'Merged into {{name}}',
+  merging: 'Merging into “{{name}}”',
+  merged: 'Merged into “{{name}}”',
   noChanges: {
     title: 'Nothing to merge',
-    message: '{{name}} already has all of these contacts and their details.',
+    message: '“{{name}}” already has all of these contacts and their details.',
   },
   noBooks: {
     title: 'No book to merge into',

@@ -57,7 +57,6 @@ export const messages = {
   },
   recipients: {
     changeBook: 'Change book',
-    choose: 'Choose contacts',
     chooseHint: 'Search, then pick some or all',
     wholeBook: 'Everyone in this book',
     emptyBook: 'This book has no contacts yet. Change to another book, or add some first.',

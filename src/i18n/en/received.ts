@@ -6,7 +6,6 @@ export const received = {
   source: '“{{name}}” from {{peerName}}',
   contacts: 'Contacts',
   noContacts: 'This package holds no contacts.',
-  mergeIntoBook: 'Merge into a book',
   keep: 'Keep as a new book',
   keepHint: 'Separate from your other books',
   keptName: '{{name}} from {{peerName}}',

@@ -28,5 +28,4 @@ export const search = {
     message: 'Results appear as you type. Choose “is empty” to find what’s missing.',
   },
   noResults: { title: 'No results', message: 'Nobody in “{{name}}” matches. Try changing a condition.' },
-  missingBook: { title: 'This book is gone', message: 'It was deleted. You can restore it from Backups.' },
 } as const;

@@ -1,6 +1,5 @@
 export const transfer = {
   subtitle: 'Phone to phone, no internet',
-  received: 'Received',
   modes: { send: 'Send', receive: 'Receive' },
   deviceTag: 'Device {{tag}}',
   editDeviceName: 'Edit device name',
@@ -8,7 +7,6 @@ export const transfer = {
   waitingFor: 'Waiting for {{peerName}}',
   completed: 'Transfer completed',
   cancel: 'Cancel transfer',
-  tryAgain: 'Try again',
   duration: { seconds: '{{seconds}} s', minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min' },
   statistics: {
     contacts_one: 'Contact',
@@ -43,7 +41,6 @@ export const transfer = {
     bookDescription: 'With all its groups',
     contacts: 'Single contacts',
     chooseBook: 'Choose a book',
-    chooseContacts: 'Choose contacts',
   },
   peers: {
     title: 'Nearby devices',

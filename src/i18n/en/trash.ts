@@ -23,8 +23,6 @@ export const trash = {
   emptyTrash: 'Empty Trash',
   emptyTrashTitle: 'Empty Trash?',
   emptyTrashMessage: '{{items}} will be deleted for good. This can’t be undone.',
-  groupCount_one: '{{count, number}} group',
-  groupCount_other: '{{count, number}} groups',
   contactsAndGroups: '{{contacts}} and {{groups}}',
   emptied: 'Emptied Trash',
   empty: {

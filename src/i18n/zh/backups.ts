@@ -5,6 +5,7 @@ export const backups: Translation<typeof english> = {
   title: '备份',
   snapshots: '快照',
   deletedBook: '{{name}}（已删除）',
+  missingBook: { title: '此通讯录已不存在', message: '该通讯录已被删除，可以在“备份”中恢复。', action: '打开备份' },
   status: {
     upToDate: '快照已是最新',
     changed_other: '{{count, number}} 本通讯录有新的更改',
@@ -34,12 +35,12 @@ export const backups: Translation<typeof english> = {
     deletedBookHint: '恢复为一本新通讯录',
     title: '恢复“{{name}}”？',
     message:
-      '通讯录将恢复为快照中的 {{restoredCount}}，此后添加的联系人会移入回收站。恢复前会先为现有的 {{currentCount}}保存快照。',
+      '通讯录将恢复为快照中的 {{restoredCount}}，此后添加的联系人会移到回收站。恢复前会先为现有的 {{currentCount}}保存快照。',
     deletedBookMessage: '这本通讯录已被删除，将恢复为一本新通讯录，包含 {{restoredCount}}。',
     progress: '正在恢复“{{name}}”',
     done: '已恢复“{{name}}”',
   },
-  merge: { action: '合并到通讯录', hint: '找回联系人，不移除任何人', source: '“{{name}}”的快照' },
+  merge: { hint: '找回联系人，不移除任何人', source: '“{{name}}”的快照' },
   exportHint: '通过邮件、消息或其他应用',
   delete: {
     title: '删除这份快照？',

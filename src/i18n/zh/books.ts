@@ -42,7 +42,7 @@ export const books: Translation<typeof english> = {
   importFailedTitle: '无法读取手机联系人',
   denied: {
     message: 'Cardshelf 无法访问手机联系人。允许访问即可导入，也可以从空白通讯录开始。',
-    allow: '在“设置”中允许访问',
+    allow: '在系统设置中允许访问',
   },
   banner: {
     undetermined: '允许访问手机联系人后，即可导入它们，并设置本机通讯录。',

@@ -6,7 +6,6 @@ export const contacts: Translation<typeof english> = {
   switchBookFrom: '切换通讯录，当前为{{name}}',
   addContact: '添加联系人',
   newContact: '新建联系人',
-  advancedSearch: '高级搜索',
   openGroup: '打开分组',
   favorites: '收藏',
   empty: { title: '还没有联系人', message: '添加一位联系人，或从 vCard、CSV、Excel 文件导入。' },

@@ -11,7 +11,8 @@ export const deviceContacts: Translation<typeof english> = {
     title: '允许访问联系人',
     message: 'Cardshelf 需要此权限来备份手机联系人，并写入“{{name}}”。',
     limitedTitle: '需要完全访问权限',
-    limitedMessage: 'Cardshelf 只能看到部分手机联系人，因此无法完整备份，也无法避免重复。请在“设置”中选择“完全访问”。',
+    limitedMessage:
+      'Cardshelf 只能看到部分手机联系人，因此无法完整备份，也无法避免重复。请在系统设置中选择“完全访问”。',
   },
   preview: {
     setAsLocalTitle: '设为本机通讯录',
@@ -87,7 +88,7 @@ export const deviceContacts: Translation<typeof english> = {
       skipped: '因其他更改失败，未移除。',
     },
     unstored: '已写入，但不含：{{fields}}',
-    goingBack: '如需撤销，请在“备份”中恢复“{{name}}”在 {{time}} 的快照，再写入手机。',
-    reviewRest: '查看剩余更改',
+    undoInstructions: '如需撤销，请在“备份”中恢复“{{name}}”在 {{time}} 的快照，再写入手机。',
+    reviewRemaining: '查看剩余更改',
   },
 };

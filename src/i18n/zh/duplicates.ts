@@ -11,7 +11,7 @@ export const duplicates: Translation<typeof english> = {
   empty: { title: '没有重复联系人', message: '“{{name}}”中没有需要合并的联系人。' },
   identical: {
     title_other: '{{count, number}} 个完全相同的副本',
-    message: '资料完全一致，无需选择。',
+    message: '信息完全一致，无需选择。',
     mergeAll: '合并所有相同项',
     confirmTitle_other: '合并 {{count, number}} 个完全相同的副本？',
     confirmMessage: '每位联系人保留一份，分组、提醒和收藏都不会丢失。副本会移到回收站。',

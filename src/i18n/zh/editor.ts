@@ -20,7 +20,7 @@ export const editor: Translation<typeof english> = {
   },
   month: '月',
   day: '日',
-  year: '年（可选）',
+  year: '年（选填）',
   noDate: '不设日期',
   photo: {
     add: '添加照片',

@@ -8,7 +8,7 @@ export const fileExport: Translation<typeof english> = {
     vcf: { name: 'vCard', hint: '适用于各种手机、Google 和 Outlook' },
     csv: { name: 'CSV', hint: '适用于 Excel，不含照片' },
   },
-  mail: '电子邮件',
+  mail: '邮件',
   mailHint: '作为附件添加到新邮件',
   mailUnavailable: '这部手机上还没有可用的邮件应用。',
   share: '消息或分享',

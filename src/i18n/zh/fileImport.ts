@@ -3,11 +3,11 @@ import type { Translation } from '../translation';
 
 export const fileImport: Translation<typeof english> = {
   title: '导入文件',
-  reading: '正在读取文件…',
-  importing: '正在导入联系人…',
+  reading: '正在读取文件',
+  importing: '正在导入联系人',
   defaultBookName: '导入的联系人',
   steps: { file: '文件', columns: '对应列', review: '确认' },
-  formats: { abook: 'Cardshelf 备份', vcard: 'vCard 名片', csv: '表格（CSV）', xlsx: 'Excel 工作簿' },
+  formats: { abook: 'Cardshelf 备份', vcard: 'vCard', csv: '表格（CSV）', xlsx: 'Excel 工作簿' },
   chooseAnother: '选择其他文件',
   refusedTitle: '无法导入此文件',
   supportedFormats:
@@ -69,10 +69,8 @@ export const fileImport: Translation<typeof english> = {
     destination: '导入到哪里',
     newBook: '作为新通讯录',
     newBookHint: '其他通讯录保持不变。',
-    merge: '合并到通讯录',
     mergeHint: '合并前可查看每一处更改。',
     mergeUnavailable: '你还没有通讯录。',
-    mergeTarget: '合并到',
     firstContacts: '文件开头的联系人',
     import_other: '导入 {{count, number}} 位联系人',
     previewMerge: '预览合并',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const groups: Translation<typeof english> = {
   title: '分组',
+  groupCount_other: '{{count, number}} 个分组',
   summary_other: '“{{name}}”中有 {{count, number}} 个分组',
   memberCount_other: '{{count, number}} 位成员',
   newGroup: '新建分组',
@@ -24,6 +25,6 @@ export const groups: Translation<typeof english> = {
   removeMessage: '该联系人会离开“{{name}}”，但仍保留在通讯录中。',
   removed_other: '已将 {{count, number}} 位联系人移出“{{name}}”',
   empty: { title: '还没有分组', message: '把联系人放进分组，就能一起发消息、传输或打印。', action: '创建分组' },
-  noMembers: { title: '还没有成员', message: '选择要加入这个分组的联系人。', action: '选择联系人' },
+  noMembers: { title: '还没有成员', message: '选择要加入这个分组的联系人。' },
   missing: { title: '此分组已不存在', message: '该分组已被删除，可以到回收站中查找。' },
 };

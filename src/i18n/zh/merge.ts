@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const merge: Translation<typeof english> = {
   title: '合并预览',
+  action: '合并到通讯录',
   target: '合并到“{{name}}”',
   changeTarget: '更改要合并到的通讯录',
   pickTarget: '合并到',

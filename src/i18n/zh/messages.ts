@@ -10,7 +10,7 @@ export const messages: Translation<typeof english> = {
   copyTitle: '{{title}} 副本',
   duplicated: '已创建“{{title}}”的副本',
   deleteTitle: '删除“{{title}}”？',
-  deleteMessage: '模板不会放入回收站。',
+  deleteMessage: '模板不会移到回收站。',
   deleted: '已删除“{{title}}”',
   skipped: '已跳过',
   empty: {
@@ -59,7 +59,6 @@ export const messages: Translation<typeof english> = {
   },
   recipients: {
     changeBook: '更换通讯录',
-    choose: '选择联系人',
     chooseHint: '搜索后选择部分或全部结果',
     wholeBook: '这本通讯录中的所有人',
     emptyBook: '这本通讯录还没有联系人。请更换通讯录，或先添加联系人。',

@@ -6,7 +6,7 @@ export const print: Translation<typeof english> = {
   action: '打印',
   sharePdf: '分享 PDF',
   layouts: { list: '列表', cards: '卡片' },
-  otherFields: '其他资料',
+  otherFields: '其他信息',
   paper: {
     title: '纸张大小',
     button: '纸张大小：{{name}}',
@@ -30,5 +30,5 @@ export const print: Translation<typeof english> = {
   preparing: '正在生成页面…',
   preparingPhotos: '正在处理照片 {{position, number}} / {{total, number}}…',
   empty: { title: '没有可打印的内容', message: '“{{name}}”中没有联系人。', action: '选择通讯录或分组' },
-  document: { kind: '通讯录', details: '详细资料', fileName: '{{name}} 通讯录 {{date}}' },
+  document: { kind: '通讯录', details: '详细信息', fileName: '{{name}} 通讯录 {{date}}' },
 };

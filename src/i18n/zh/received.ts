@@ -9,7 +9,6 @@ export const received: Translation<typeof english> = {
   source: '来自 {{peerName}} 的“{{name}}”',
   contacts: '联系人',
   noContacts: '这次接收的内容中没有联系人。',
-  mergeIntoBook: '合并到通讯录',
   keep: '存为新通讯录',
   keepHint: '与其他通讯录分开存放',
   keptName: '{{name}}（来自 {{peerName}}）',

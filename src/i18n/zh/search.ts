@@ -27,5 +27,4 @@ export const search: Translation<typeof english> = {
   resultCount_other: '{{count, number}} 个结果',
   start: { title: '搜索任意字段', message: '输入时即可看到结果。选择“为空”可找出缺少信息的联系人。' },
   noResults: { title: '没有结果', message: '“{{name}}”中没有符合条件的联系人，试试修改条件。' },
-  missingBook: { title: '此通讯录已不存在', message: '该通讯录已被删除，可以从备份中恢复。' },
 };

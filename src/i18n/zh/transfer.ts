@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const transfer: Translation<typeof english> = {
   subtitle: '手机直传，无需联网',
-  received: '已接收',
   modes: { send: '发送', receive: '接收' },
   deviceTag: '设备 {{tag}}',
   editDeviceName: '修改设备名称',
@@ -11,7 +10,6 @@ export const transfer: Translation<typeof english> = {
   waitingFor: '正在等待 {{peerName}}',
   completed: '传输完成',
   cancel: '取消传输',
-  tryAgain: '重试',
   duration: { seconds: '{{seconds}} 秒', minutes: '{{minutes}} 分钟', hours: '{{hours}} 小时 {{minutes}} 分钟' },
   statistics: { contacts_other: '联系人', photos_other: '照片', size: '大小' },
   noBooks: {
@@ -38,7 +36,6 @@ export const transfer: Translation<typeof english> = {
     bookDescription: '包含所有分组',
     contacts: '部分联系人',
     chooseBook: '选择通讯录',
-    chooseContacts: '选择联系人',
   },
   peers: {
     title: '附近的设备',
@@ -131,7 +128,7 @@ export const transfer: Translation<typeof english> = {
     permissionDenied: {
       title: '请允许使用蓝牙',
       message:
-        'Cardshelf 需要蓝牙来连接另一部手机。请在“设置”中允许“蓝牙”或“附近的设备”（旧版 Android 为“位置信息”）。',
+        'Cardshelf 需要蓝牙来连接另一部手机。请在系统设置中允许“蓝牙”或“附近的设备”（旧版 Android 为“位置信息”）。',
     },
     locationOff: {
       title: '位置信息已关闭',

@@ -22,7 +22,6 @@ export const trash: Translation<typeof english> = {
   emptyTrash: '清空回收站',
   emptyTrashTitle: '清空回收站？',
   emptyTrashMessage: '{{items}}将被永久删除，此操作无法撤销。',
-  groupCount_other: '{{count, number}} 个分组',
   contactsAndGroups: '{{contacts}}和 {{groups}}',
   emptied: '已清空回收站',
   empty: { title: '回收站是空的', message: '删除的联系人和分组会在这里保留 {{dayCount, number}} 天，可随时恢复。' },

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { JobOptions } from '../../domain/jobs';
 import { Button } from '../Button';
+import { Spinner } from '../Spinner';
 import { Text } from '../Text';
-import { useColors } from '../theme/theme';
 import type { OpenSheet } from './sheetStore';
 
 const SHEET_DELAY_MS = 300;
@@ -24,14 +23,13 @@ interface ProgressSheetProps {
 
 function ProgressSheet({ title, statusStore, onCancel }: ProgressSheetProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { completedCount, totalCount, isCancelling } = useStore(statusStore);
   return (
     <>
       <Text role="heading" variant="sheetTitle" align="center">
         {title}
       </Text>
-      <ActivityIndicator accessible accessibilityLabel={title} size="large" color={colors.accent} />
+      <Spinner label={title} />
       <Text variant="secondary" color="textSecondary" align="center">
         {completedCount < totalCount
           ? t('common.progress', { position: completedCount, total: totalCount })

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { describeError } from '../../../i18n/describeError';
 import { canReadContacts } from '../../../platform/deviceContacts';
 import { useContactAccess, useRequestContactAccess, useSyncError } from '../../../store/deviceContacts';
@@ -8,8 +7,8 @@ import { ShelfMark } from '../../../ui/BookCover';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SkeletonList } from '../../../ui/Skeleton';
+import { Spinner } from '../../../ui/Spinner';
 import { TextButton } from '../../../ui/TextButton';
-import { useColors } from '../../../ui/theme/theme';
 import { useAction } from '../../../ui/useAction';
 
 interface NoBooksStateProps {
@@ -20,7 +19,6 @@ interface NoBooksStateProps {
 /** With access to the phone's contacts, the lack of a book means that their first import is running or has failed. */
 export function NoBooksState({ onAddBook, onImportFile }: NoBooksStateProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { data: access = 'denied', isPending, refetch: restartSync } = useContactAccess();
   const syncError = useSyncError();
   const requestAccess = useAction(useRequestContactAccess());
@@ -50,7 +48,7 @@ export function NoBooksState({ onAddBook, onImportFile }: NoBooksStateProps): Re
   }
   return (
     <EmptyState picture={<ShelfMark />} title={t('books.importing.title')} message={t('books.importing.message')}>
-      <ActivityIndicator accessible accessibilityLabel={t('common.loading')} size="large" color={colors.accent} />
+      <Spinner label={t('common.loading')} />
     </EmptyState>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useExportContacts } from '../../../components/fileExport/useExportContacts';
 import { validateBookName } from '../../../components/pickers/namePrompts';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
 import { useRestoreSnapshot } from '../../../components/useRestoreSnapshot';
+import { useScopeActions } from '../../../components/useScopeActions';
 import { normalizeBookName, type AddressBook, type ContactScope } from '../../../domain/book';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { useContactAccess } from '../../../store/deviceContacts';
@@ -19,7 +19,7 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
   const { promptText, runWithProgress, showActions } = useSheets();
   const { showToast } = useToasts();
   const confirmDeletion = useDeleteConfirmation();
-  const exportContacts = useExportContacts();
+  const { transferAction, exportAction, printAction } = useScopeActions();
   const restoreWithProgress = useRestoreSnapshot(book.name);
   const hasFullAccess = useContactAccess().data === 'full';
   const namePrompt = { label: t('books.bookName'), validate: validateBookName };
@@ -71,15 +71,10 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
       description: t(hasFullAccess ? 'books.setAsLocalHint' : 'books.setAsLocalDisabled'),
       run: () => navigation.navigate('DeviceWrite', { bookId: book.id }),
     };
-    const contactActions = [
-      {
-        label: t('common.tabs.Transfer'),
-        icon: 'swap-horiz',
-        run: (): void => navigation.navigate('SendContacts', { scope }),
-      },
-      { label: t('books.export'), icon: 'ios-share', run: (): Promise<void> => exportContacts(scope) },
-      { label: t('books.print'), icon: 'print', run: (): void => navigation.navigate('Print', { scope }) },
-    ] as const;
+    const contactActions = [transferAction, exportAction, printAction].map((action): SheetAction => ({
+      ...action,
+      run: () => action.run(scope),
+    }));
     return showActions({
       title: book.name,
       actions: [

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UpcomingBirthdays } from '../../../components/birthdays/UpcomingBirthdays';
+import { ContactAccessBanner } from '../../../components/deviceSync/ContactAccessBanner';
 import { useImportFile } from '../../../components/fileImport/useImportFile';
 import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
 import type { AddressBook } from '../../../domain/book';
@@ -16,7 +17,6 @@ import { Screen, ScrollBody } from '../../../ui/Screen';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
 import { useAction } from '../../../ui/useAction';
 import { BookCard } from '../components/BookCard';
-import { ContactAccessBanner } from '../components/ContactAccessBanner';
 import { NewPhoneCard } from '../components/NewPhoneCard';
 import { NoBooksState } from '../components/NoBooksState';
 import { Welcome } from '../components/Welcome';

@@ -51,10 +51,14 @@ function ProblemRow({ report: { step, status, unstoredFieldNames = [] } }: { rep
 interface WriteReportProps {
   request: DeviceWriteRequest;
   report: DeviceWriteReport;
-  onReviewRest: () => void;
+  onReviewRemaining: () => void;
 }
 
-export function WriteReport({ request: { preview, snapshot }, report, onReviewRest }: WriteReportProps): ReactNode {
+export function WriteReport({
+  request: { preview, snapshot },
+  report,
+  onReviewRemaining,
+}: WriteReportProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openBook = useOpenBook();
@@ -105,7 +109,7 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
       )}
       <Banner
         tone="success"
-        message={t('deviceContacts.report.goingBack', {
+        message={t('deviceContacts.report.undoInstructions', {
           name: snapshot.bookName,
           time: formatTimestamp(snapshot.createdAt, 'time'),
         })}
@@ -114,7 +118,7 @@ export function WriteReport({ request: { preview, snapshot }, report, onReviewRe
   );
   const footer = (
     <>
-      {!isCompleted && <Button label={t('deviceContacts.report.reviewRest')} onPress={onReviewRest} />}
+      {!isCompleted && <Button label={t('deviceContacts.report.reviewRemaining')} onPress={onReviewRemaining} />}
       <Button variant={isCompleted ? 'primary' : 'secondary'} label={t('common.done')} onPress={closeReport} />
     </>
   );

@@ -13,6 +13,6 @@ export function DeviceWriteScreen({ route }: ScreenProps<'DeviceWrite'>): ReactN
     case 'writing':
       return <WriteProgress request={state.request} completedCount={state.completedCount} onStop={stopWrite} />;
     case 'report':
-      return <WriteReport request={state.request} report={state.report} onReviewRest={showPreview} />;
+      return <WriteReport request={state.request} report={state.report} onReviewRemaining={showPreview} />;
   }
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingBookState } from '../../../components/MissingBookState';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useBook } from '../../../store/books';
-import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/headers/StackHeader';
 import { IconButton } from '../../../ui/IconButton';
 import { QueryView } from '../../../ui/QueryView';
@@ -22,15 +22,7 @@ export function DuplicatesScreen({ navigation, route }: ScreenProps<'Duplicates'
   );
   return (
     <Screen header={<StackHeader title={t('duplicates.title')} actions={settingsButton} />}>
-      <QueryView query={bookQuery}>
-        {(book) =>
-          book ? (
-            <ClusterList book={book} />
-          ) : (
-            <EmptyState picture="search-off" title={t('duplicates.tooFew.title')} message={t('errors.notFound')} />
-          )
-        }
-      </QueryView>
+      <QueryView query={bookQuery}>{(book) => (book ? <ClusterList book={book} /> : <MissingBookState />)}</QueryView>
     </Screen>
   );
 }

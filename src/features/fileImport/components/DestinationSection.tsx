@@ -45,7 +45,7 @@ export function DestinationSection({ destination, onChange }: DestinationSection
     if (name) onChange({ ...destination, newBookName: name });
   });
   const changeTarget = useAction(async () => {
-    const book = await pickBook({ title: t('fileImport.review.mergeTarget'), selectedBookId: mergeTarget?.id });
+    const book = await pickBook({ title: t('merge.pickTarget'), selectedBookId: mergeTarget?.id });
     if (book) onChange({ ...destination, mergeTarget: book });
   });
 
@@ -61,7 +61,7 @@ export function DestinationSection({ destination, onChange }: DestinationSection
         />
         <ChoiceRow
           role="radio"
-          title={t('fileImport.review.merge')}
+          title={t('merge.action')}
           subtitle={t(defaultTarget ? 'fileImport.review.mergeHint' : 'fileImport.review.mergeUnavailable')}
           isChecked={Boolean(mergeTarget)}
           isDisabled={!defaultTarget}
@@ -71,7 +71,7 @@ export function DestinationSection({ destination, onChange }: DestinationSection
       <Card>
         <Row
           leading={<BookCover book={mergeTarget} width={COVER_WIDTH} />}
-          overline={t(mergeTarget ? 'fileImport.review.mergeTarget' : 'books.bookName')}
+          overline={t(mergeTarget ? 'merge.pickTarget' : 'books.bookName')}
           title={mergeTarget?.name ?? newBookName}
           trailing={<Icon name={mergeTarget ? 'expand-more' : 'edit'} size={20} color="accent" />}
           onPress={mergeTarget ? changeTarget.run : changeName.run}

@@ -1,14 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactPreviewRow } from '../../../components/contactPreview/ContactPreviewRow';
 import type { BookContent } from '../../../domain/book';
 import { normalizeGroupNames } from '../../../domain/group';
-import { summarizeContact } from '../../../domain/names';
 import { normalizeContact } from '../../../domain/normalizeContact';
 import type { ImportResult, ImportWarning } from '../../../formats/importResult';
-import { formatDisplayName, formatNumber, formatPhone } from '../../../i18n/formatValues';
-import { Avatar } from '../../../ui/Avatar';
+import { formatNumber } from '../../../i18n/formatValues';
 import { Card } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { StatisticsCard } from '../../../ui/StatisticsCard';
 import { TextButton } from '../../../ui/TextButton';
@@ -68,20 +66,11 @@ export function WarningsSection({ warnings }: { warnings: ImportWarning[] }): Re
 export function FirstContactsSection({ contacts }: Pick<BookContent, 'contacts'>): ReactNode {
   const { t } = useTranslation();
   if (contacts.length === 0) return null;
-  const summaries = contacts
-    .slice(0, PREVIEW_ROW_COUNT)
-    .map((contact, index) => summarizeContact({ ...normalizeContact(contact), id: String(index) }));
   return (
     <Section title={t('fileImport.review.firstContacts')}>
       <Card>
-        {summaries.map(({ id, displayName, subtitle, isCompany }) => (
-          <Row
-            key={id}
-            leading={<Avatar name={displayName} isCompany={isCompany} />}
-            title={formatDisplayName(displayName)}
-            subtitle={formatPhone(subtitle)}
-            maxLineCount={1}
-          />
+        {contacts.slice(0, PREVIEW_ROW_COUNT).map((contact, index) => (
+          <ContactPreviewRow key={index} contact={normalizeContact(contact)} />
         ))}
       </Card>
     </Section>

@@ -109,7 +109,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
         onOpenContact={(contactId) => navigation.navigate('ContactDetail', { contactId })}
         emptyState={
           <EmptyState picture="group-add" title={t('groups.noMembers.title')} message={t('groups.noMembers.message')}>
-            <Button label={t('groups.noMembers.action')} onPress={pickMembers.run} />
+            <Button label={t('contactList.choose')} onPress={pickMembers.run} />
           </EmptyState>
         }
       />

@@ -43,6 +43,21 @@ describe('group list', () => {
     expect(await screen.findByRole('button', { name: 'Choir, 0 members' })).toBeOnTheScreen();
   });
 
+  test('leads to Backups after its book is deleted in another tab', async () => {
+    await openGroups();
+    await openTab('Books');
+    await pressControl('Actions for Work');
+    await pressControl('Delete');
+    await screen.findByText('Delete “Work”?');
+    await pressControl('Delete');
+    await screen.findByText('Deleted “Work”');
+
+    await openTab('More');
+    await pressControl('Open Backups');
+
+    expect(await screen.findByRole('button', { name: /^Before deleting/ })).toBeOnTheScreen();
+  });
+
   test.each([
     [' TEAM ', 'This book already has a group with that name.'],
     ['x'.repeat(41), 'Use 40 characters or fewer.'],

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { useGroupActions } from '../../../components/groups/useGroupActions';
+import { MissingBookState } from '../../../components/MissingBookState';
 import type { Group } from '../../../domain/group';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useBook } from '../../../store/books';
@@ -42,6 +43,14 @@ export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): Reac
         }
         onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
       />
+    );
+  }
+
+  if (book === null) {
+    return (
+      <Screen header={<StackHeader title={t('groups.title')} />}>
+        <MissingBookState />
+      </Screen>
     );
   }
 

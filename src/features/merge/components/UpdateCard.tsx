@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChangeLine } from '../../../components/contactPreview/ChangeLine';
-import { ContactPreviewRow } from '../../../components/contactPreview/ContactPreviewRow';
+import { ChangeList } from '../../../components/contactPreview/ChangeList';
+import { ContactPreviewRow, ROW_DETAILS_LAYOUT } from '../../../components/contactPreview/ContactPreviewRow';
 import type { Contact } from '../../../domain/contact';
 import type { ContactUpdate } from '../../../domain/merge/planMerge';
 import { getDisplayName } from '../../../domain/names';
@@ -10,9 +9,6 @@ import { formatDisplayName } from '../../../i18n/formatValues';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
-import { SPACING } from '../../../ui/theme/metrics';
-
-const AVATAR_SIZE = 40;
 
 interface UpdateCardProps {
   update: ContactUpdate<Contact>;
@@ -33,24 +29,13 @@ export function UpdateCard({ update, isKeepingBoth, onToggleKeepBoth }: UpdateCa
   return (
     <Card variant="plain">
       <ContactPreviewRow contact={update.existing} action={toggleButton} />
-      <View style={styles.changes}>
-        {isKeepingBoth ? (
-          <Text variant="secondary" color="textSecondary">
-            {t('merge.keptBoth')}
-          </Text>
-        ) : (
-          update.changes.map((change, index) => <ChangeLine key={index} change={change} />)
-        )}
-      </View>
+      {isKeepingBoth ? (
+        <Text variant="secondary" color="textSecondary" style={ROW_DETAILS_LAYOUT}>
+          {t('merge.keptBoth')}
+        </Text>
+      ) : (
+        <ChangeList changes={update.changes} />
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  changes: {
-    gap: SPACING.xs,
-    paddingLeft: SPACING.lg + AVATAR_SIZE + SPACING.md,
-    paddingRight: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
-});

@@ -23,30 +23,30 @@ export function StorageCard(): ReactNode {
     <Card>
       <Row
         leading={<IconCircle name="move-to-inbox" tone="indigo" />}
-        title={t('more.received')}
+        title={t('received.title')}
         subtitle={t('more.receivedCaption')}
-        accessibilityLabel={unreadCount > 0 ? `${t('more.received')}, ${unreadText}` : undefined}
+        accessibilityLabel={unreadCount > 0 ? `${t('received.title')}, ${unreadText}` : undefined}
         trailing={unreadCount > 0 && <Badge label={unreadText} />}
         hasChevron
         onPress={() => navigation.navigate('Received')}
       />
       <Row
         leading={<IconCircle name="history" tone="success" />}
-        title={t('more.backups')}
+        title={t('backups.title')}
         subtitle={
           lastSnapshot
-            ? t('more.lastSnapshot', {
+            ? t('backups.status.latest', {
                 time: formatRelativeDayAndTime(lastSnapshot.createdAt, system.getCurrentTime()),
               })
-            : t('more.noSnapshots')
+            : t('backups.empty.title')
         }
         hasChevron
         onPress={() => navigation.navigate('Backups')}
       />
       <Row
         leading={<IconCircle name="delete" tone="danger" />}
-        title={t('more.trash')}
-        subtitle={trashItemCount > 0 ? t('more.trashCount', { count: trashItemCount }) : t('more.emptyTrash')}
+        title={t('trash.title')}
+        subtitle={trashItemCount > 0 ? t('trash.itemCount', { count: trashItemCount }) : t('more.noTrashItems')}
         hasChevron
         onPress={() => navigation.navigate('Trash')}
       />

@@ -61,14 +61,14 @@ export function ToolTiles({ book }: { book: AddressBook }): ReactNode {
         <Tile
           icon="groups"
           tone="primary"
-          title={t('more.groups')}
-          caption={t('more.groupCount', { count: groupCount })}
+          title={t('groups.title')}
+          caption={t('groups.groupCount', { count: groupCount })}
           onPress={() => navigation.navigate('Groups', { bookId })}
         />
         <Tile
           icon="cake"
           tone="purple"
-          title={t('more.birthdays')}
+          title={t('birthdays.title')}
           caption={birthdayCount > 0 ? t('more.birthdayCount', { count: birthdayCount }) : t('more.noBirthdays')}
           onPress={() => navigation.navigate('Birthdays')}
         />
@@ -77,14 +77,14 @@ export function ToolTiles({ book }: { book: AddressBook }): ReactNode {
         <Tile
           icon="merge"
           tone="warning"
-          title={t('more.duplicates')}
+          title={t('duplicates.title')}
           caption={getDuplicatesCaption()}
           onPress={() => navigation.navigate('Duplicates', { bookId })}
         />
         <Tile
           icon="print"
           tone="success"
-          title={t('more.print')}
+          title={t('print.title')}
           caption={t('more.printLayouts')}
           onPress={() => navigation.navigate('Print', { scope: { kind: 'book', bookId } })}
         />

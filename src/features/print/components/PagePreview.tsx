@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useServices } from '../../../store/services';
 import { ErrorState } from '../../../ui/ErrorState';
+import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
 import { CARD_SHADOW, SPACING } from '../../../ui/theme/metrics';
-import { createStyleHook, useColors } from '../../../ui/theme/theme';
+import { createStyleHook } from '../../../ui/theme/theme';
 import type { DirectoryDocumentState } from '../hooks/useDirectoryDocument';
 
 const MIN_PAGE_HEIGHT = 160;
@@ -13,7 +14,6 @@ const MIN_PAGE_HEIGHT = 160;
 export function PagePreview({ documentQuery, photoProgress }: DirectoryDocumentState): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const { HtmlPreview } = useServices().views;
 
   if (documentQuery.isError) {
@@ -25,7 +25,7 @@ export function PagePreview({ documentQuery, photoProgress }: DirectoryDocumentS
         <HtmlPreview html={documentQuery.data.html} accessibilityLabel={t('print.preview')} />
       ) : (
         <View style={styles.status}>
-          <ActivityIndicator accessible accessibilityLabel={t('print.preparing')} size="large" color={colors.accent} />
+          <Spinner label={t('print.preparing')} />
           <Text variant="secondary" color="textSecondary" align="center">
             {photoProgress ? t('print.preparingPhotos', photoProgress) : t('print.preparing')}
           </Text>

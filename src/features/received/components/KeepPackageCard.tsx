@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactAccessBanner } from '../../../components/deviceSync/ContactAccessBanner';
 import { validateBookName } from '../../../components/pickers/namePrompts';
 import { normalizeBookName, type AddressBook, type BookContent } from '../../../domain/book';
 import type { TransferPackage } from '../../../domain/transferPackage';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { createBook } from '../../../services/createBook';
 import { useBooks, useOpenBook } from '../../../store/books';
+import { useContactAccess } from '../../../store/deviceContacts';
 import { useServices } from '../../../store/services';
 import { Card } from '../../../ui/Card';
 import { IconCircle } from '../../../ui/Icon';
@@ -30,6 +32,9 @@ export function KeepPackageCard({ receivedPackage, content }: KeepPackageCardPro
   const { data: books = [] } = useBooks();
   const { promptText, runWithProgress } = useSheets();
   const { showToast } = useToasts();
+  const { data: access } = useContactAccess();
+  // While access is undetermined, the write flow requests it.
+  const isAccessRefused = access === 'denied' || access === 'limited';
 
   function suggestBookName(): string {
     const name = getPackageName(receivedPackage);
@@ -71,21 +76,25 @@ export function KeepPackageCard({ receivedPackage, content }: KeepPackageCardPro
   });
 
   return (
-    <Card>
-      <Row
-        leading={<IconCircle name="library-add" tone="indigo" />}
-        title={t('received.keep')}
-        subtitle={t('received.keepHint')}
-        hasChevron
-        onPress={keepAsBook.run}
-      />
-      <Row
-        leading={<IconCircle name="smartphone" tone="success" />}
-        title={t('received.makeLocal')}
-        subtitle={t('received.makeLocalHint')}
-        hasChevron
-        onPress={makeLocalBook.run}
-      />
-    </Card>
+    <>
+      <Card>
+        <Row
+          leading={<IconCircle name="library-add" tone="indigo" />}
+          title={t('received.keep')}
+          subtitle={t('received.keepHint')}
+          hasChevron
+          onPress={keepAsBook.run}
+        />
+        <Row
+          leading={<IconCircle name="smartphone" tone="success" />}
+          title={t('received.makeLocal')}
+          subtitle={t(isAccessRefused ? 'books.setAsLocalDisabled' : 'received.makeLocalHint')}
+          hasChevron={!isAccessRefused}
+          isDisabled={isAccessRefused}
+          onPress={makeLocalBook.run}
+        />
+      </Card>
+      {isAccessRefused && <ContactAccessBanner />}
+    </>
   );
 }

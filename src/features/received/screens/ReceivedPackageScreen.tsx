@@ -61,7 +61,7 @@ export function ReceivedPackageScreen({ navigation, route }: ScreenProps<'Receiv
       actions={receivedPackage && <DeleteButton receivedPackage={receivedPackage} />}
     />
   );
-  const footer = receivedPackage && <Button icon="merge" label={t('received.mergeIntoBook')} onPress={openMerge} />;
+  const footer = receivedPackage && <Button icon="merge" label={t('merge.action')} onPress={openMerge} />;
   return (
     <Screen header={header} footer={footer}>
       <QueryView query={packageQuery}>

@@ -4,14 +4,19 @@ import { listStoredContacts, listStoredNames, seedBook, type ContactValues } fro
 import { createPresetDevice, renderApp } from '../../../../test/renderApp';
 import { openTab, pressControl } from '../../../../test/userActions';
 import { listBooks } from '../../../database/books';
+import type { ContactAccess } from '../../../platform/deviceContacts';
 
 const INCOMING_CONTACTS = [
   { firstName: 'Ann', company: 'Elm' },
   { firstName: 'Bo', notes: 'Sings tenor' },
 ];
 
-async function openPackage(incomingContacts: ContactValues[] = INCOMING_CONTACTS) {
+async function openPackage(
+  incomingContacts: ContactValues[] = INCOMING_CONTACTS,
+  access: ContactAccess = 'undetermined',
+) {
   const device = await createPresetDevice();
+  device.deviceContacts.access = access;
   const workBook = await seedBook(device, { name: 'Work' });
   const localBook = await seedBook(device, {
     name: 'Local',
@@ -65,6 +70,13 @@ describe('a received package', () => {
     expect(await screen.findByRole('heading', { name: 'Set as local' })).toBeOnTheScreen();
   });
 
+  test('"Make local book" is disabled beside a banner while access to contacts is denied', async () => {
+    await openPackage(INCOMING_CONTACTS, 'denied');
+
+    expect(await screen.findByRole('button', { name: /^Make local book, Needs access/ })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
   test('is deleted with its file after a confirmation', async () => {
     const { device, receivedPackage } = await openPackage();
 
@@ -104,7 +116,7 @@ describe('the merge preview', () => {
     await pressControl('Keep both for Ann');
     await pressControl('Merge');
 
-    await screen.findByText('Merged into Local');
+    await screen.findByText('Merged into “Local”');
     const companies = (await listStoredContacts(device, localBook.id)).map((contact) => contact.company);
     expect(companies.sort()).toEqual(['', 'Elm', 'Oak']);
   });
@@ -118,7 +130,7 @@ describe('the merge preview', () => {
     await screen.findByLabelText('2 New');
     await pressControl('Merge');
 
-    await screen.findByText('Merged into Work');
+    await screen.findByText('Merged into “Work”');
     expect(await listStoredNames(device, workBook.id)).toEqual(['Ann', 'Bo']);
   });
 
@@ -148,6 +160,6 @@ describe('the merge preview', () => {
 
     await pressControl('Merge');
 
-    expect(await screen.findByText('Merged into Local')).toBeOnTheScreen();
+    expect(await screen.findByText('Merged into “Local”')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,8 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ContactList } from '../../../components/contactList/ContactList';
+import { MissingBookState } from '../../../components/MissingBookState';
 import { SelectButton } from '../../../components/selection/SelectButton';
 import { SelectionScreen } from '../../../components/selection/SelectionScreen';
 import type { SearchQuery } from '../../../domain/advancedSearch';
@@ -16,9 +17,9 @@ import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { SkeletonList } from '../../../ui/Skeleton';
+import { Spinner } from '../../../ui/Spinner';
 import { TextButton } from '../../../ui/TextButton';
 import { MIN_TARGET_SIZE } from '../../../ui/theme/metrics';
-import { useColors } from '../../../ui/theme/theme';
 import { BLANK_QUERY, QueryEditor } from '../components/QueryEditor';
 import { useSearchResults, type SearchStatus } from '../hooks/useSearchResults';
 
@@ -44,7 +45,6 @@ function SearchEmptyState({ status, bookName }: { status: SearchStatus; bookName
 
 function BookSearch({ book }: { book: AddressBook }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const navigation = useAppNavigation();
   const [query, setQuery] = useState(BLANK_QUERY);
   const { list, status } = useSearchResults(book, query);
@@ -65,12 +65,7 @@ function BookSearch({ book }: { book: AddressBook }): ReactNode {
   );
   const resultsAccessory =
     status.kind === 'searching' ? (
-      <ActivityIndicator
-        accessible
-        accessibilityLabel={t('search.searching')}
-        color={colors.accent}
-        style={styles.indicator}
-      />
+      <Spinner label={t('search.searching')} size="small" style={styles.indicator} />
     ) : (
       <SelectButton selectionStore={selectionStore} />
     );
@@ -112,15 +107,7 @@ export function AdvancedSearchScreen({ route }: ScreenProps<'AdvancedSearch'>): 
   if (bookQuery.data) return <BookSearch book={bookQuery.data} />;
   return (
     <Screen header={<StackHeader title={t('search.title')} />}>
-      <QueryView query={bookQuery}>
-        {() => (
-          <EmptyState
-            picture="search-off"
-            title={t('search.missingBook.title')}
-            message={t('search.missingBook.message')}
-          />
-        )}
-      </QueryView>
+      <QueryView query={bookQuery}>{() => <MissingBookState />}</QueryView>
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function BluetoothPrompt({ error, onRetry }: { error: unknown; onRetry: (
     <NoticeCard {...heading}>
       {problem !== 'unsupported' && (
         <Columns>
-          <Button variant="tonal" label={t('transfer.tryAgain')} onPress={onRetry} />
+          <Button variant="tonal" label={t('common.retry')} onPress={onRetry} />
           {problem === 'permissionDenied' && <Button label={t('common.openSettings')} onPress={openSettings.run} />}
         </Columns>
       )}

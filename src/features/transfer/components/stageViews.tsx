@@ -1,12 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import type { TransferError } from '../../../protocol/errors';
 import type { Offer } from '../../../protocol/messages';
 import { EmptyState } from '../../../ui/EmptyState';
 import { playHaptic } from '../../../ui/haptics';
 import { TintedCircle } from '../../../ui/Icon';
-import { useColors } from '../../../ui/theme/theme';
+import { Spinner } from '../../../ui/Spinner';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { describeProblem } from '../services/transferText';
 import { OfferStatistics } from './OfferStatistics';
@@ -18,11 +17,10 @@ interface WaitingViewProps {
 }
 
 export function WaitingView({ title, message, children }: WaitingViewProps): ReactNode {
-  const colors = useColors();
   useAnnouncement(title);
   const spinner = (
     <TintedCircle tone="primary" size={88}>
-      <ActivityIndicator size="large" color={colors.accent} />
+      <Spinner label={title} />
     </TintedCircle>
   );
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingBookState } from '../../../components/MissingBookState';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useBook } from '../../../store/books';
-import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/headers/StackHeader';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
@@ -14,13 +14,7 @@ export function SendContactsScreen({ route }: ScreenProps<'SendContacts'>): Reac
   return (
     <Screen header={<StackHeader title={t('transfer.send.title')} leading="close" />}>
       <QueryView query={useBook(scope.bookId)}>
-        {(book) =>
-          book ? (
-            <SendPanel book={book} scope={scope} />
-          ) : (
-            <EmptyState picture="search-off" title={t('errors.loadTitle')} message={t('errors.notFound')} />
-          )
-        }
+        {(book) => (book ? <SendPanel book={book} scope={scope} /> : <MissingBookState />)}
       </QueryView>
     </Screen>
   );

@@ -26,7 +26,7 @@ export function TransferScreen({ navigation, route }: ScreenProps<'Transfer'>): 
       variant="round"
       color="text"
       icon="move-to-inbox"
-      label={t('transfer.received')}
+      label={t('received.title')}
       onPress={() => navigation.navigate('Received')}
     />
   );

@@ -71,7 +71,7 @@ export function useTrashActions(): TrashActions {
 
   function describeItems({ itemCount, contactCount }: TrashSummary): string {
     const contacts = t('common.contactCount', { count: contactCount });
-    const groups = t('trash.groupCount', { count: itemCount - contactCount });
+    const groups = t('groups.groupCount', { count: itemCount - contactCount });
     if (contactCount === itemCount) return contacts;
     return contactCount === 0 ? groups : t('trash.contactsAndGroups', { contacts, groups });
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeEntries, type DisplayedEntry } from '../../../../components/contactFields';
+import { describeEntries, describeField, type DisplayedEntry } from '../../../../components/contactFields';
+import { FieldRow } from '../../../../components/FieldRow';
 import type { Contact } from '../../../../domain/contact';
 import { formatCalendarDate } from '../../../../i18n/formatDates';
 import { setRemindersEnabled } from '../../../../services/contacts';
@@ -79,14 +80,7 @@ export function ContactFieldCards({ contact }: { contact: Contact }): ReactNode 
               onChange={setReminder.run}
             />
           )}
-          {notes !== '' && (
-            <Row
-              leading={<Icon name="notes" size={20} />}
-              overline={t('fields.names.notes')}
-              title={notes}
-              isTitleSelectable
-            />
-          )}
+          {notes !== '' && <FieldRow {...describeField('notes', notes)} />}
         </Card>
       )}
     </>

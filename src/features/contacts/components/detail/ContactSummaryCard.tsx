@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContactAvatar } from '../../../../components/ContactAvatar';
+import { GroupBadges } from '../../../../components/groups/GroupBadges';
 import type { Contact } from '../../../../domain/contact';
 import { summarizeContact } from '../../../../domain/names';
 import { joinNonEmpty } from '../../../../domain/text';
 import { formatDisplayName } from '../../../../i18n/formatValues';
-import { Badge } from '../../../../ui/Badge';
 import { Card } from '../../../../ui/Card';
 import { Text } from '../../../../ui/Text';
 import { SPACING } from '../../../../ui/theme/metrics';
@@ -35,13 +35,7 @@ export function ContactSummaryCard({ contact }: { contact: Contact }): ReactNode
               {caption}
             </Text>
           ))}
-          {contact.groups.length > 0 && (
-            <View style={styles.groups}>
-              {contact.groups.map((name) => (
-                <Badge key={name} label={name} />
-              ))}
-            </View>
-          )}
+          <GroupBadges names={contact.groups} />
         </View>
       </View>
       <ContactActions contact={contact} />
@@ -52,5 +46,4 @@ export function ContactSummaryCard({ contact }: { contact: Contact }): ReactNode
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   texts: { flex: 1 },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

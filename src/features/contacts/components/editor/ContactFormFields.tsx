@@ -47,7 +47,7 @@ export function ContactFormFields({ bookId }: { bookId: string }): ReactNode {
       (name) => ![...filledTextFields, ...addedTextFields].includes(name),
     ).map((name) => ({
       label: t(`fields.names.${name}`),
-      icon: 'badge' as const,
+      icon: ICON_BY_FIELD[name],
       run: () => setAddedTextFields([...addedTextFields, name]),
     }));
     return showActions({ title: t('editor.addField'), actions: [...listActions, ...textActions] });

@@ -48,7 +48,7 @@ export function ContactListHeader({
           variant="round"
           color="accent"
           icon="tune"
-          label={t('contacts.advancedSearch')}
+          label={t('search.title')}
           onPress={() => navigation.navigate('AdvancedSearch', { bookId })}
         />
       )}

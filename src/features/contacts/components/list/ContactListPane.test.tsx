@@ -5,6 +5,7 @@ import { buildContacts, listStoredContacts, listStoredNames, seedBook } from '..
 import { createPresetDevice, renderApp } from '../../../../../test/renderApp';
 import { fillField, longPressControl, performAndFlush, pressControl } from '../../../../../test/userActions';
 import { ContactAvatar } from '../../../../components/ContactAvatar';
+import * as contactLists from '../../../../database/contactLists';
 import { listGroups } from '../../../../database/groups';
 
 // Each render of a row renders its avatar, so the calls of this mock count row renders.
@@ -66,6 +67,18 @@ describe('long list', () => {
     await scrollList(500 * ROW_HEIGHT);
 
     expect(await screen.findByText('Person 505')).toBeOnTheScreen();
+  });
+
+  test('offers Retry when the section counts cannot be read', async () => {
+    const device = await createPresetDevice();
+    await seedBook(device, { contacts: buildContacts(101) });
+    await renderApp(device);
+    jest.spyOn(contactLists, 'listContactSections').mockRejectedValueOnce(new Error('disk I/O error'));
+    await pressControl(/^Work, /);
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Person 001')).toBeOnTheScreen();
   });
 
   test('scrolls past the items that were laid out at first', async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useScopeActions } from '../../../../components/useScopeActions';
 import type { ContactScope } from '../../../../domain/book';
 import type { Group } from '../../../../domain/group';
 import { useAppNavigation } from '../../../../navigation/navigation';
@@ -11,15 +12,13 @@ import { SPACING } from '../../../../ui/theme/metrics';
 export function GroupShortcuts({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { messageAction, printAction } = useScopeActions();
   const scope: ContactScope = { kind: 'group', bookId: group.bookId, groupId: group.id };
   return (
     <View style={styles.shortcuts}>
-      <TextButton
-        icon="send"
-        label={t('selection.message')}
-        onPress={() => navigation.navigate('BulkSend', { scope })}
-      />
-      <TextButton icon="print" label={t('selection.print')} onPress={() => navigation.navigate('Print', { scope })} />
+      {[messageAction, printAction].map(({ icon, label, run }) => (
+        <TextButton key={icon} icon={icon} label={label} onPress={() => run(scope)} />
+      ))}
       <TextButton
         icon="groups"
         label={t('contacts.openGroup')}

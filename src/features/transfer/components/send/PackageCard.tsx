@@ -64,19 +64,23 @@ export function PackageCard({ book, request, estimate, onChangeOptions, onChange
           subtitle={joinNonEmpty([description, isEmpty ? null : formatByteCount(byteCount)], ' • ')}
           action={changeButton}
         />
-        <SwitchRow
-          leading={<Icon name="image" />}
-          title={t('transfer.send.includePhotos')}
-          subtitle={t('transfer.send.photoCount', { count: estimate.photoCount })}
-          isOn={request.includePhotos}
-          onChange={(includePhotos) => onChangeOptions({ includePhotos })}
-        />
-        <SwitchRow
-          leading={<Icon name="notes" />}
-          title={t('transfer.send.includeNotes')}
-          isOn={request.includeNotes}
-          onChange={(includeNotes) => onChangeOptions({ includeNotes })}
-        />
+        {!isEmpty && (
+          <SwitchRow
+            leading={<Icon name="image" />}
+            title={t('transfer.send.includePhotos')}
+            subtitle={t('transfer.send.photoCount', { count: estimate.photoCount })}
+            isOn={request.includePhotos}
+            onChange={(includePhotos) => onChangeOptions({ includePhotos })}
+          />
+        )}
+        {!isEmpty && (
+          <SwitchRow
+            leading={<Icon name="notes" />}
+            title={t('transfer.send.includeNotes')}
+            isOn={request.includeNotes}
+            onChange={(includeNotes) => onChangeOptions({ includeNotes })}
+          />
+        )}
       </Card>
       {isEmpty ? (
         <Banner tone="warning" message={t('transfer.send.empty')} />

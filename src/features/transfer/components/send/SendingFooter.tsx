@@ -23,7 +23,7 @@ export function SendingFooter({ flow, state, onClose }: SendingFooterProps): Rea
       if (state.failure.reason === 'tooLarge') return <Button label={t('transfer.sending.goBack')} onPress={onClose} />;
       return (
         <ConfirmButtons
-          label={t('transfer.tryAgain')}
+          label={t('common.retry')}
           onPress={advanceFlow}
           cancelLabel={t('transfer.sending.goBack')}
           onCancel={onClose}

@@ -7,6 +7,7 @@ import { formatPhone } from '../../i18n/formatValues';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { ROW_DETAILS_LAYOUT } from './ContactPreviewRow';
 
 type FieldName = FieldChange['fieldName'];
 
@@ -65,7 +66,7 @@ function ChangeText({ change }: { change: FieldChange }): ReactNode {
 }
 
 /** One value that is added, replaced or, when `change.newValue` is empty, removed. */
-export function ChangeLine({ change }: { change: FieldChange }): ReactNode {
+function ChangeLine({ change }: { change: FieldChange }): ReactNode {
   const { icon, color } = APPEARANCE_BY_KIND[getChangeKind(change)];
   return (
     <View style={styles.line}>
@@ -75,6 +76,17 @@ export function ChangeLine({ change }: { change: FieldChange }): ReactNode {
       <View style={styles.text}>
         <ChangeText change={change} />
       </View>
+    </View>
+  );
+}
+
+/** Goes below a `ContactPreviewRow`, indented to its text. */
+export function ChangeList({ changes }: { changes: readonly FieldChange[] }): ReactNode {
+  return (
+    <View style={ROW_DETAILS_LAYOUT}>
+      {changes.map((change, index) => (
+        <ChangeLine key={index} change={change} />
+      ))}
     </View>
   );
 }

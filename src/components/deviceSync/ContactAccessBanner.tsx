@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContactAccess, useRequestContactAccess, useSyncError } from '../../../store/deviceContacts';
-import { Banner } from '../../../ui/Banner';
-import { useAction } from '../../../ui/useAction';
+import { useContactAccess, useRequestContactAccess, useSyncError } from '../../store/deviceContacts';
+import { Banner } from '../../ui/Banner';
+import { useAction } from '../../ui/useAction';
 
 /** Says why the local book is out of sync with the phone. It renders nothing while sync works. */
 export function ContactAccessBanner(): ReactNode {
