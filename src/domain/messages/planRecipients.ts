@@ -1,17 +1,15 @@
-import { appendToGroup } from '../collections';
 import type { ContactData, ContactRecord } from '../contact';
 import { isValidEmail } from '../email';
 import { forEachWithYield, type JobOptions } from '../jobs';
 import { NON_SMS_LABELS } from '../labels';
 import { getDisplayName } from '../names';
+import { createPhoneKeyResolver } from '../phoneMatching';
 import { foldCase } from '../text';
 import { getPlaceholderValues, type PlaceholderValues } from './placeholders';
 import type { Channel } from './template';
 
 /** Excludes service codes, and numbers with an extension, whose main number belongs to a switchboard. */
 const SMS_PHONE_PATTERN = /^\+?\d{3,20}$/;
-/** The national and the international form of a number share at least this many final digits. */
-const PHONE_SUFFIX_LENGTH = 8;
 
 export interface Recipient {
   contactId: string;
@@ -45,18 +43,6 @@ function findAddress({ phones, emails, messengers }: ContactData, channel: Chann
   }
 }
 
-/** Equal addresses have equal keys. Phone numbers with equal keys may still differ. */
-function getLookupKey(address: string, channel: Channel): string {
-  return channel === 'sms' ? address.slice(-PHONE_SUFFIX_LENGTH) : foldCase(address);
-}
-
-/** `02079460018` and `+442079460018` are the same number. */
-function isSamePhone(leftPhone: string, rightPhone: string): boolean {
-  const leftDigits = leftPhone.replace(/^[+0]+/, '');
-  const rightDigits = rightPhone.replace(/^[+0]+/, '');
-  return leftDigits.endsWith(rightDigits) || rightDigits.endsWith(leftDigits);
-}
-
 /** Chooses one address for each contact, and uses each address once. WeChat needs none, because the user picks the chat. */
 export async function planRecipients(
   contacts: readonly ContactRecord[],
@@ -65,26 +51,22 @@ export async function planRecipients(
 ): Promise<RecipientPlan> {
   const recipients: Recipient[] = [];
   const skippedRecipients: SkippedRecipient[] = [];
-  const recipientsByKey = new Map<string, Recipient[]>();
-
-  function findRecipientWithAddress(address: string): Recipient | undefined {
-    if (address === '') return undefined;
-    const candidates = recipientsByKey.get(getLookupKey(address, channel));
-    return candidates?.find((candidate) => channel !== 'sms' || isSamePhone(candidate.address, address));
-  }
+  const recipientByKey = new Map<string, Recipient>();
+  const getAddressKey = channel === 'sms' ? createPhoneKeyResolver() : foldCase;
 
   function addContact(contact: ContactRecord): void {
     const address = findAddress(contact, channel) ?? '';
     const placeholderValues = getPlaceholderValues(contact);
     const recipient = { contactId: contact.id, displayName: getDisplayName(contact), address, placeholderValues };
-    const firstRecipient = findRecipientWithAddress(address);
+    const addressKey = getAddressKey(address);
+    const firstRecipient = address === '' ? undefined : recipientByKey.get(addressKey);
     if (address === '' && channel !== 'wechat') {
       skippedRecipients.push({ recipient, reason: 'noAddress' });
     } else if (firstRecipient) {
       skippedRecipients.push({ recipient, reason: 'repeatedAddress', firstRecipient });
     } else {
       recipients.push(recipient);
-      appendToGroup(recipientsByKey, getLookupKey(address, channel), recipient);
+      recipientByKey.set(addressKey, recipient);
     }
   }
 
