@@ -32,7 +32,7 @@ export const HEADER_NAMES: readonly [field: ColumnField, names: string, label?: 
   ['phones', 'phone phones telephone tel contactphone 电话 联系电话 固定电话 固话 座机 電話 telefon téléphone'],
   [
     'phones',
-    'mobile mob mobilephone mobiletelephone cell cellphone cellular 手机 移动电话 联系手机 手機 行動電話',
+    'mobile mob mobilephone mobiletelephone cell cellphone cellular handy 手机 手机短号 移动电话 联系手机 手機 行動電話',
     'mobile',
   ],
   ['phones', 'mainphone primaryphone companymainphone 主要电话 单位主要电话 总机', 'main'],

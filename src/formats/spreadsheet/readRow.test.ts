@@ -11,6 +11,12 @@ test.each([
   expect(phones.map((phone) => phone.value)).toEqual(expectedPhones);
 });
 
+test.each(['手机/短号', 'Handy'])('reads the column %s as a mobile number', async (header) => {
+  const { phones } = await readFirstContact(`Name,${header}\nAnn,13800138000`);
+
+  expect(phones).toEqual([{ label: 'mobile', value: '13800138000' }]);
+});
+
 test('reports a phone with more digits than one number can have', async () => {
   const { warnings } = await readContactFile('Name,Phone\nAnn,13800138000 661234');
 
