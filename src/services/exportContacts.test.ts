@@ -43,6 +43,16 @@ test('leaves out photos when includePhotos is false', async () => {
   expect(content.contacts[0].photoHash).toBeNull();
 });
 
+test('exports a contact whose photo file is missing without the photo', async () => {
+  const { device, scope } = await createBookScope([{ firstName: 'Ann', photoBytes: Uint8Array.of(1) }]);
+  await device.files.deletePath('photos');
+
+  const [file] = await writeExportFiles(device, scope, 'abook');
+
+  const { content } = await readAbook(readFileText(device, file));
+  expect(content.contacts).toMatchObject([{ firstName: 'Ann', photoHash: null }]);
+});
+
 test('leaves out notes when includeNotes is false', async () => {
   const content = await exportAndReadAbook([{ firstName: 'Ann', notes: 'Private' }], { includeNotes: false });
 

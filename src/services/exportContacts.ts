@@ -1,6 +1,6 @@
 import { normalizeBookName, type BookContent, type ContactScope, type PortableContact } from '../domain/book';
 import type { ContactData } from '../domain/contact';
-import { mapWithYield, throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
+import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
 import { assertFileByteCount, MAX_FILE_BYTE_COUNT } from '../domain/limits';
 import { getDisplayName } from '../domain/names';
 import {
@@ -14,8 +14,9 @@ import { serializeVcard } from '../formats/vcard/writeVcard';
 import type { OutgoingFile } from '../platform/documents';
 import type { ServiceContext } from './context';
 import { createTemporaryPath } from './filePaths';
+import { prepareOutgoingContacts } from './outgoingContacts';
 import { readOutgoingPhoto } from './photos';
-import { readScopeContent, toOutgoingContact } from './scopeContent';
+import { readScopeContent } from './scopeContent';
 import { countUtf8Bytes, createTextFileWriter, type TextFileWriter } from './textFileWriter';
 
 /** Each value is also the file extension. */
@@ -124,11 +125,8 @@ export async function writeContentFiles(
   { fileStem, format }: { fileStem: string; format: ExportFormat },
   { includePhotos = true, includeNotes = true, ...options }: ExportOptions = {},
 ): Promise<OutgoingFile[]> {
-  const contacts = await mapWithYield(content.contacts, (contact) => ({
-    ...toOutgoingContact(contact),
-    notes: includeNotes ? contact.notes : '',
-    photoHash: includePhotos ? contact.photoHash : null,
-  }));
+  const { signal } = options;
+  const contacts = await prepareOutgoingContacts(context, content.contacts, { includePhotos, includeNotes, signal });
   const paths: string[] = [];
 
   function createPartWriter(): Promise<TextFileWriter> {

@@ -6,8 +6,9 @@ import type { Offer } from '../../../protocol/messages';
 import { encodePackage, type ChunkSource, type PackageEntry } from '../../../protocol/packageStream/packageEncoder';
 import type { ServiceContext } from '../../../services/context';
 import { getPhotoPath } from '../../../services/filePaths';
+import { prepareOutgoingContacts } from '../../../services/outgoingContacts';
 import { readOutgoingPhoto, storePhoto } from '../../../services/photos';
-import { readScopeContent, toOutgoingContact } from '../../../services/scopeContent';
+import { readScopeContent } from '../../../services/scopeContent';
 
 export interface PreparedPackage {
   offer: Offer;
@@ -20,7 +21,7 @@ interface OutgoingPhoto extends PackageEntry {
 
 /**
  * Resizes the photos one at a time, because the offer states the exact size. A resized copy is a photo file that no row
- * refers to, so the next launch deletes it. Returns the photos by their original hash, without those that have no file.
+ * refers to, so the next launch deletes it. Returns the photos by their original hash.
  */
 async function preparePhotos(
   context: ServiceContext,
@@ -30,7 +31,6 @@ async function preparePhotos(
   const photoByOriginalHash = new Map<string | null, OutgoingPhoto>();
   for (const [index, originalHash] of originalHashes.entries()) {
     throwIfCancelled(signal);
-    if (!(await context.files.getByteCount(getPhotoPath(originalHash)))) continue;
     const bytes = await readOutgoingPhoto(context, originalHash);
     photoByOriginalHash.set(originalHash, describePhoto(context, await storePhoto(context, bytes), bytes.length));
     onProgress?.(index + 1, originalHashes.length);
@@ -46,24 +46,18 @@ function describePhoto({ files }: ServiceContext, photoHash: string, byteCount: 
 /** Builds the package once, so that every retry sends the same bytes under the same `packageId`. */
 export async function preparePackage(
   context: ServiceContext,
-  { scope, includePhotos, includeNotes }: PackageRequest,
+  request: PackageRequest,
   deviceName: string,
   options: JobOptions = {},
 ): Promise<PreparedPackage> {
+  const { scope } = request;
   const { signal } = options;
   const { name, groups, contacts: storedContacts } = await readScopeContent(context, scope, { signal });
-  const photoByOriginalHash = await preparePhotos(
-    context,
-    includePhotos ? listPhotoHashes(storedContacts) : [],
-    options,
-  );
+  const outgoingContacts = await prepareOutgoingContacts(context, storedContacts, { ...request, signal });
+  const photoByOriginalHash = await preparePhotos(context, listPhotoHashes(outgoingContacts), options);
   const contacts = await mapWithYield(
-    storedContacts,
-    (contact) => ({
-      ...toOutgoingContact(contact),
-      notes: includeNotes ? contact.notes : '',
-      photoHash: photoByOriginalHash.get(contact.photoHash)?.photoHash ?? null,
-    }),
+    outgoingContacts,
+    (contact) => ({ ...contact, photoHash: photoByOriginalHash.get(contact.photoHash)?.photoHash ?? null }),
     { signal },
   );
 
