@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../dev/fakes/nodeDevice';
 import { putInRange } from '../../dev/fakes/radios';
 import { listPackages } from '../../src/database/transferPackages';
-import { getDeviceLink } from '../../src/features/transfer/services/deviceLink';
+import { getTransferLink } from '../../src/features/transfer/services/sharedTransferLink';
 import { preparePackage } from '../../src/features/transfer/services/preparePackage';
 import { failInterruptedTransfers } from '../../src/features/transfer/services/sentHistory';
 import { seedBook } from '../factories';
@@ -94,7 +94,7 @@ describe('decisions', () => {
     const { offer } = await advanceUntilSettled(preparePackage(otherSender, request, 'Clara’s phone'));
     await reachOffer(scenario);
 
-    const secondOffer = advanceUntilSettled(getDeviceLink(otherSender).offer(scenario.peer, offer));
+    const secondOffer = advanceUntilSettled(getTransferLink(otherSender).offer(scenario.peer, offer));
 
     await expect(secondOffer).rejects.toMatchObject({ reason: 'busy' });
     expect(getOutcomes(scenario)).toEqual({ sender: 'offered', receiver: 'offered' });

@@ -1,4 +1,4 @@
-import { getDeviceLink } from '../../src/features/transfer/services/deviceLink';
+import { getTransferLink } from '../../src/features/transfer/services/sharedTransferLink';
 import type { Peer } from '../../src/protocol/bluetooth/discovery';
 import {
   ADVERTISEMENT_ID,
@@ -17,7 +17,7 @@ installSimulatedTime();
 
 function startDiscovery({ sender }: Scenario) {
   const discovery = { peers: [] as Peer[] };
-  getDeviceLink(sender).discover({ onPeers: (peers) => (discovery.peers = peers), onError: jest.fn() });
+  getTransferLink(sender).discover({ onPeers: (peers) => (discovery.peers = peers), onError: jest.fn() });
   return discovery;
 }
 

@@ -4,7 +4,7 @@ import type { Frame } from '../../dev/fakes/radios/frames';
 import { createSeededBytes } from '../../dev/fakes/radios/random';
 import { listPackages } from '../../src/database/transferPackages';
 import type { PackageRequest } from '../../src/domain/transferPackage';
-import { getDeviceLink } from '../../src/features/transfer/services/deviceLink';
+import { getTransferLink } from '../../src/features/transfer/services/sharedTransferLink';
 import { createReceiveFlow } from '../../src/features/transfer/services/receiveFlow';
 import { createSendFlow } from '../../src/features/transfer/services/sendFlow';
 import { readBookDocument } from '../../src/services/bookDocuments';
@@ -51,7 +51,7 @@ export async function createScenario({
 
   const receiveFlow = createReceiveFlow(receiver);
   const advertisingErrors: unknown[] = [];
-  const stopAdvertising = getDeviceLink(receiver).advertise({
+  const stopAdvertising = getTransferLink(receiver).advertise({
     advertisementId: ADVERTISEMENT_ID,
     deviceName: 'Bo’s phone',
     onOffer: receiveFlow.handleOffer,

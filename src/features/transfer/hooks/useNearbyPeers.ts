@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Peer } from '../../../protocol/bluetooth/discovery';
 import { useServices } from '../../../store/services';
-import { getDeviceLink } from '../services/deviceLink';
+import { getTransferLink } from '../services/sharedTransferLink';
 import { useBluetoothTask, type BluetoothTask } from './useBluetoothTask';
 
 const HAS_SCANNED_FLAG = 'hasScannedForPeers';
@@ -32,7 +32,7 @@ export function useNearbyPeers(): NearbyPeers {
 
   const startDiscovery = useCallback(
     (onError: (error: unknown) => void) => {
-      const stopDiscovery = getDeviceLink(services).discover({ onPeers: setPeers, onError });
+      const stopDiscovery = getTransferLink(services).discover({ onPeers: setPeers, onError });
       const timer = setTimeout(() => setHasScanTimedOut(true), SCAN_TIMEOUT_MS);
       return () => {
         stopDiscovery();

@@ -5,7 +5,7 @@ import { useServices } from '../../../store/services';
 import { playHaptic } from '../../../ui/haptics';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { OfferSheet } from '../components/receive/OfferSheet';
-import { getDeviceLink } from '../services/deviceLink';
+import { getTransferLink } from '../services/sharedTransferLink';
 import { createReceiveFlow, type OfferAnswer, type ReceiveFlow, type ReceiveState } from '../services/receiveFlow';
 import { useBluetoothTask, type BluetoothTask } from './useBluetoothTask';
 import { useKeepAwake } from './useKeepAwake';
@@ -26,7 +26,7 @@ export function useReceiver(isEnabled: boolean): Receiver {
 
   const startAdvertising = useCallback(
     (onError: (error: unknown) => void) => {
-      const link = getDeviceLink(services);
+      const link = getTransferLink(services);
       return link.advertise({ advertisementId: link.advertisementId, deviceName, onOffer: flow.handleOffer, onError });
     },
     [services, deviceName, flow],

@@ -6,7 +6,7 @@ import { toTransferError, TransferError } from '../../../protocol/errors';
 import type { OutgoingTransfer } from '../../../protocol/sender/outgoingTransfer';
 import { findPrivateAddress } from '../../../protocol/wifi/wifiChannel';
 import type { ServiceContext } from '../../../services/context';
-import { getDeviceLink } from './deviceLink';
+import { getTransferLink } from './sharedTransferLink';
 import { listSendWarnings, type SendWarning } from './estimates';
 import { preparePackage, type PreparedPackage } from './preparePackage';
 import { createProgressTracker } from './progressTracker';
@@ -74,7 +74,7 @@ export function createSendFlow(
       const warning = preparation.pendingWarnings.shift();
       if (warning) return setState({ stage: 'warning', offer: preparation.offer, warning });
       setState({ stage: 'connecting', peerName });
-      const transfer = await getDeviceLink(context).offer(peer, preparation.offer, signal);
+      const transfer = await getTransferLink(context).offer(peer, preparation.offer, signal);
       if (signal.aborted) return transfer.cancel();
       attempt = { controller, transfer };
       await sendPackage(preparation, transfer);

@@ -6,7 +6,7 @@ import { Icon } from '../../../../ui/Icon';
 import { Text } from '../../../../ui/Text';
 import { SPACING } from '../../../../ui/theme/metrics';
 import { createStyleHook } from '../../../../ui/theme/theme';
-import { getDeviceLink } from '../../services/deviceLink';
+import { getTransferLink } from '../../services/sharedTransferLink';
 import { formatPeerTag } from '../../services/transferText';
 
 const OUTER_DIAMETER = 176;
@@ -20,7 +20,7 @@ const RINGS = [
 export function VisibilityIndicator({ isVisible }: { isVisible: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { advertisementId } = getDeviceLink(useServices());
+  const { advertisementId } = getTransferLink(useServices());
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.rings}>
