@@ -1,19 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useForm, type Resolver } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createContactData, type Contact } from '../../../domain/contact';
 import { showTab, useAppNavigation, type ScreenProps } from '../../../navigation/navigation';
 import { createContactRecord } from '../../../services/createBook';
 import { useContact } from '../../../store/contacts';
 import { useServices } from '../../../store/services';
+import { FormScreen } from '../../../ui/FormScreen';
 import { StackHeader } from '../../../ui/headers/StackHeader';
 import { QueryView } from '../../../ui/QueryView';
-import { Screen, ScrollBody } from '../../../ui/Screen';
-import { ConfirmButtons } from '../../../ui/sheets/ConfirmButtons';
+import { Screen } from '../../../ui/Screen';
 import { useToasts } from '../../../ui/toasts/ToastProvider';
-import { useAction } from '../../../ui/useAction';
-import { useDiscardGuard } from '../../../ui/useDiscardGuard';
 import { ContactFormFields } from '../components/editor/ContactFormFields';
 import { MissingContactState } from '../components/MissingContactState';
 import { createContactSchema, toContactRecord, toFormValues, type ContactFormValues } from '../services/contactForm';
@@ -30,7 +28,6 @@ function ContactEditor({
 }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const navigation = useAppNavigation();
   const { showToast } = useToasts();
   const [original] = useState(
     () => contact ?? createContactRecord(services, createContactData({ phones: [{ label: 'mobile', value: '' }] })),
@@ -40,33 +37,16 @@ function ContactEditor({
     // The schema names only the fields that have a rule, and passes the others through.
     resolver: zodResolver(createContactSchema(original)) as unknown as Resolver<ContactFormValues>,
   });
-  const leaveAfterSave = useDiscardGuard(form.formState.isDirty);
 
   async function saveValues(values: ContactFormValues): Promise<void> {
     await saveEditedContact(services, bookId, original, toContactRecord(values, original));
     showToast(t('editor.saved'));
-    leaveAfterSave();
   }
-  const save = useAction(() => form.handleSubmit(saveValues)());
 
   return (
-    <Screen
-      header={<StackHeader leading="close" title={title} />}
-      footer={
-        <ConfirmButtons
-          label={t('common.save')}
-          isBusy={save.isRunning}
-          onPress={save.run}
-          onCancel={navigation.goBack}
-        />
-      }
-    >
-      <FormProvider {...form}>
-        <ScrollBody>
-          <ContactFormFields bookId={bookId} />
-        </ScrollBody>
-      </FormProvider>
-    </Screen>
+    <FormScreen title={title} form={form} onSave={saveValues}>
+      <ContactFormFields bookId={bookId} />
+    </FormScreen>
   );
 }
 
