@@ -29,6 +29,14 @@ test('received', async ({ page }) => {
   await captureScreen(page, 'received-empty');
 });
 
+test('a received package without access to contacts', async ({ page }) => {
+  await openApp(page, 'deny=contacts');
+  await openReceived(page);
+  await pressControl(page, /^Harbor Choir/);
+  await expect(getControl(page, /^Make local book/)).toBeDisabled();
+  await captureScreen(page, 'received-no-access');
+});
+
 test('merge', async ({ page }) => {
   await openApp(page);
   await openReceived(page);

@@ -90,6 +90,21 @@ test('book without groups', async ({ page }) => {
   await captureScreen(page, 'groups-empty');
 });
 
+test('groups of a deleted book', async ({ page }) => {
+  await openWorkBook(page);
+  await openTab(page, 'More');
+  await pressControl(page, /^Groups/);
+  await openTab(page, 'Books');
+  await pressControl(page, 'Actions for Work');
+  await pressControl(page, 'Delete');
+  await fillField(page, 'Number of contacts', '112');
+  await pressControl(page, 'Delete');
+  await expect(page.getByText('Deleted “Work”')).toBeVisible();
+  await openTab(page, 'More');
+  await expect(getControl(page, 'Open Backups')).toBeVisible();
+  await captureScreen(page, 'groups-missing-book');
+});
+
 test('advanced search', async ({ page }) => {
   await openWorkBook(page);
   await pressControl(page, 'Advanced search');

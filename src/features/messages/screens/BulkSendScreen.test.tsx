@@ -68,6 +68,24 @@ test('takes recipients from a search result', async () => {
   expect(screen.getByLabelText('1 Recipient')).toBeOnTheScreen();
 });
 
+test('choosing recipients from another book does not switch the book of the Contacts tab', async () => {
+  const device = await createPresetDevice();
+  await seedBook(device, { name: 'Work', contacts: [ANN] });
+  await seedBook(device, { name: 'Choir', contacts: [BO, CLARA] });
+  await renderApp(device);
+  await pressControl(/^Work, /);
+  await openTab('Messages');
+  await pressControl('Send a message');
+
+  await pressControl('Change book');
+  await pressControl(/^Choir/, 'radio');
+  await screen.findByRole('button', { name: 'Everyone in this book, 2 contacts' });
+  await pressControl('Back');
+  await openTab('Contacts');
+
+  expect(await screen.findByRole('button', { name: 'Switch book, now Work' })).toBeOnTheScreen();
+});
+
 test('lists a skipped contact with the reason', async () => {
   await openFlow();
 
