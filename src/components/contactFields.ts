@@ -53,7 +53,7 @@ export interface DisplayedEntry extends DisplayedField {
   canReceiveSms: boolean;
 }
 
-export function describeEntry(fieldName: RepeatableFieldName, label: string, value: string): DisplayedEntry {
+function describeEntry(fieldName: RepeatableFieldName, label: string, value: string): DisplayedEntry {
   let text = value;
   if (fieldName === 'phones') text = formatPhone(value);
   if (fieldName === 'dates') text = formatCalendarDate(value);

@@ -25,15 +25,15 @@ export function useScopeActions(): Record<
       run: (scope) => navigation.navigate('BulkSend', { scope }),
     },
     transferAction: {
-      label: t('selection.transfer'),
+      label: t('transfer.action'),
       icon: 'swap-horiz',
       run: (scope) => navigation.navigate('SendContacts', { scope }),
     },
     printAction: {
-      label: t('selection.print'),
+      label: t('print.action'),
       icon: 'print',
       run: (scope) => navigation.navigate('Print', { scope }),
     },
-    exportAction: { label: t('selection.export'), icon: 'ios-share', run: exportContacts },
+    exportAction: { label: t('common.export'), icon: 'ios-share', run: exportContacts },
   };
 }

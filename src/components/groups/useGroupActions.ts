@@ -31,7 +31,7 @@ export function useGroupActions(): GroupActions {
       validate: (name) => validateGroupName(name, existingNames),
       async onSubmit(name) {
         const groupId = await createGroup(services, bookId, name, memberIds);
-        const message = count > 0 ? t('groups.added', { count, name }) : t('groups.created', { name });
+        const message = count > 0 ? t('groups.added', { count, name }) : t('common.created', { name });
         showToast(message, { undo: () => discardGroup(services, groupId) });
       },
     });

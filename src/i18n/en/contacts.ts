@@ -16,7 +16,6 @@ export const contacts = {
     call: 'Call',
     sms: 'SMS',
     email: 'E-mail',
-    transfer: 'Transfer',
     qrCode: 'QR code',
     share: 'Share contact',
     smsTo: 'Send an SMS to {{number}}',

@@ -17,7 +17,6 @@ export const deviceContacts = {
       'Cardshelf sees only some of this phone’s contacts, so it can’t back them all up or avoid duplicates. Choose Full Access in Settings.',
   },
   preview: {
-    setAsLocalTitle: 'Set as local',
     changesTitle: 'Update phone',
     setAsLocalSubtitle: 'Becomes this phone’s contacts',
     changesSubtitle: 'Changes for this phone’s contacts',
@@ -51,7 +50,6 @@ export const deviceContacts = {
     required: 'First choose {{replaceLabel}} or Keep.',
   },
   confirm: {
-    savingSnapshot: 'Saving a snapshot',
     setAsLocalTitle: 'Set “{{name}}” as local?',
     changesTitle: 'Write these changes?',
     summary:

@@ -4,12 +4,8 @@ export const messages = {
   templateCount_other: '{{count, number}} templates',
   send: 'Send',
   sendTemplate: 'Send “{{title}}”',
-  actionsFor: 'Actions for {{title}}',
-  copyTitle: '{{title}} copy',
   duplicated: 'Made a copy of “{{title}}”',
-  deleteTitle: 'Delete “{{title}}”?',
   deleteMessage: 'Templates don’t go to Trash.',
-  deleted: 'Deleted “{{title}}”',
   skipped: 'Skipped',
   empty: {
     title: 'No templates yet',

@@ -14,10 +14,8 @@ export const received = {
   makeLocalHint: 'Put it in this phone’s Contacts app',
   makeLocalMessage: 'It is saved as a book first. You review every change before your phone’s contacts are touched.',
   delete: 'Delete package',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage:
     'Contacts that you merged or kept as a book stay. To get the others back, {{peerName}} has to send them again.',
-  deleted: 'Deleted “{{name}}”',
   empty: {
     title: 'Nothing received yet',
     message: 'Books and contacts from a nearby phone wait here for you to merge or keep.',

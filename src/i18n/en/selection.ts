@@ -1,9 +1,6 @@
 export const selection = {
   addToGroup: 'Add to group',
   message: 'Message',
-  transfer: 'Transfer',
-  print: 'Print',
-  export: 'Export',
   moreActions: 'More actions',
   merge: 'Merge into one contact',
   needsOne: 'Select at least one contact.',

@@ -1,4 +1,5 @@
 export const transfer = {
+  action: 'Transfer',
   subtitle: 'Phone to phone, no internet',
   modes: { send: 'Send', receive: 'Receive' },
   deviceTag: 'Device {{tag}}',

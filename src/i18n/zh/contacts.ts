@@ -16,7 +16,6 @@ export const contacts: Translation<typeof english> = {
     call: '电话',
     sms: '短信',
     email: '邮件',
-    transfer: '传输',
     qrCode: '二维码',
     share: '分享联系人',
     smsTo: '给 {{number}} 发短信',

@@ -15,7 +15,6 @@ export const deviceContacts: Translation<typeof english> = {
       'Cardshelf 只能看到部分手机联系人，因此无法完整备份，也无法避免重复。请在系统设置中选择“完全访问”。',
   },
   preview: {
-    setAsLocalTitle: '设为本机通讯录',
     changesTitle: '更新手机联系人',
     setAsLocalSubtitle: '将成为这部手机的联系人',
     changesSubtitle: '要写入手机联系人的更改',
@@ -45,7 +44,6 @@ export const deviceContacts: Translation<typeof english> = {
     required: '请先选择“{{replaceLabel}}”或“保留”。',
   },
   confirm: {
-    savingSnapshot: '正在保存快照',
     setAsLocalTitle: '将“{{name}}”设为本机通讯录？',
     changesTitle: '写入这些更改？',
     summary:

@@ -6,12 +6,8 @@ export const messages: Translation<typeof english> = {
   templateCount_other: '{{count, number}} 个模板',
   send: '发送',
   sendTemplate: '发送“{{title}}”',
-  actionsFor: '“{{title}}”的操作',
-  copyTitle: '{{title}} 副本',
   duplicated: '已创建“{{title}}”的副本',
-  deleteTitle: '删除“{{title}}”？',
   deleteMessage: '模板不会移到回收站。',
-  deleted: '已删除“{{title}}”',
   skipped: '已跳过',
   empty: {
     title: '还没有模板',

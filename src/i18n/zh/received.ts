@@ -17,9 +17,7 @@ export const received: Translation<typeof english> = {
   makeLocalHint: '写入手机自带的联系人应用',
   makeLocalMessage: '会先存为一本通讯录。在改动手机联系人之前，你可以查看每一项更改。',
   delete: '删除接收的内容',
-  deleteTitle: '删除“{{name}}”？',
   deleteMessage: '已合并或已存为通讯录的联系人会保留。其余联系人需要 {{peerName}} 重新发送才能找回。',
-  deleted: '已删除“{{name}}”',
   empty: {
     title: '还没有收到内容',
     message: '附近手机发来的通讯录和联系人会先放在这里，由你决定如何处理。',

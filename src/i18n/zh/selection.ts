@@ -4,9 +4,6 @@ import type { Translation } from '../translation';
 export const selection: Translation<typeof english> = {
   addToGroup: '加入分组',
   message: '发消息',
-  transfer: '传输',
-  print: '打印',
-  export: '导出',
   moreActions: '更多操作',
   merge: '合并为一位联系人',
   needsOne: '请至少选择一位联系人。',

@@ -2,6 +2,7 @@ import type { transfer as english } from '../en/transfer';
 import type { Translation } from '../translation';
 
 export const transfer: Translation<typeof english> = {
+  action: '传输',
   subtitle: '手机直传，无需联网',
   modes: { send: '发送', receive: '接收' },
   deviceTag: '设备 {{tag}}',

@@ -44,7 +44,7 @@ export function SnapshotList({ books, snapshots }: SnapshotListProps): ReactNode
       {hasBooks && <Button icon="add" label={t('backups.create.title')} onPress={addSnapshot.run} />}
       <Columns>
         <Button variant="tonal" icon="file-open" label={t('books.importFile')} onPress={importFile.run} />
-        {hasBooks && <Button variant="tonal" icon="ios-share" label={t('books.export')} onPress={exportBook.run} />}
+        {hasBooks && <Button variant="tonal" icon="ios-share" label={t('common.export')} onPress={exportBook.run} />}
       </Columns>
     </>
   );

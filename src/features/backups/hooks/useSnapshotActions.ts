@@ -64,7 +64,7 @@ export function useSnapshotActions({ snapshot, book, bookName: name, isLastCopy 
   return [
     { label: t('common.restore'), description: restoreHint, icon: 'restore', run: handleRestore },
     { label: t('merge.action'), description: t('backups.merge.hint'), icon: 'merge', run: handleMerge },
-    { label: t('books.export'), description: t('backups.exportHint'), icon: 'ios-share', run: handleExport },
+    { label: t('common.export'), description: t('backups.exportHint'), icon: 'ios-share', run: handleExport },
     { label: t('common.delete'), icon: 'delete', tone: 'danger', run: handleDelete },
   ];
 }

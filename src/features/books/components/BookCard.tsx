@@ -46,7 +46,7 @@ export function BookCard({ book }: { book: AddressBook }): ReactNode {
             </Text>
           </View>
         </Touchable>
-        <IconButton icon="more-vert" label={t('books.actionsFor', { name: book.name })} onPress={showMenu.run} />
+        <IconButton icon="more-vert" label={t('common.actionsFor', { name: book.name })} onPress={showMenu.run} />
       </View>
       <PendingChangesRow book={book} dividerEdge="top" />
     </Card>

@@ -33,11 +33,11 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
       initialText: book.name,
       onSubmit: (newName) => renameBook(services, book.id, newName),
     });
-    if (name) showToast(t('books.renamed', { name }), { undo: () => renameBook(services, book.id, book.name) });
+    if (name) showToast(t('common.renamed', { name }), { undo: () => renameBook(services, book.id, book.name) });
   }
 
   async function handleDuplicate(): Promise<void> {
-    const initialText = normalizeBookName(t('books.copyName', { name: book.name }));
+    const initialText = normalizeBookName(t('common.copyName', { name: book.name }));
     const name = await promptText({
       ...namePrompt,
       title: t('books.duplicateTitle'),
@@ -48,18 +48,20 @@ export function useBookMenu(book: AddressBook): () => Promise<void> {
     await runWithProgress(t('books.duplicating', { name: book.name }), (options) =>
       duplicateBook(services, book.id, name, options),
     );
-    showToast(t('books.created', { name }));
+    showToast(t('common.created', { name }));
   }
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirmDeletion({
-      title: t('books.deleteTitle', { name: book.name }),
+      title: t('common.deleteTitle', { name: book.name }),
       message: t('books.deleteMessage', { count: book.contactCount }),
       contactCount: book.contactCount,
     });
     if (!isConfirmed) return;
-    const snapshot = await runWithProgress(t('books.deleting'), (options) => deleteBook(services, book.id, options));
-    showToast(t('books.deleted', { name: book.name }), { undo: () => restoreWithProgress(snapshot) });
+    const snapshot = await runWithProgress(t('backups.create.progress'), (options) =>
+      deleteBook(services, book.id, options),
+    );
+    showToast(t('common.deleted', { name: book.name }), { undo: () => restoreWithProgress(snapshot) });
   }
 
   return function showBookMenu() {

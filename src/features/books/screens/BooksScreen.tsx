@@ -48,14 +48,14 @@ function BooksHeader({ books }: { books: AddressBook[] | undefined }): ReactNode
         variant="round"
         color="text"
         icon="history"
-        label={t('books.backups')}
+        label={t('backups.title')}
         onPress={() => navigation.navigate('Backups')}
       />
       <IconButton
         variant="round"
         color="text"
         icon="settings"
-        label={t('books.settings')}
+        label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />
     </>
@@ -72,7 +72,7 @@ export function BooksScreen(): ReactNode {
   const importFile = useAction(useImportFile());
   const addBook = useAction(async () => {
     const book = await promptNewBook();
-    if (book) showToast(t('books.created', { name: book.name }));
+    if (book) showToast(t('common.created', { name: book.name }));
   });
 
   if (booksQuery.data?.length === 0 && access === 'undetermined') return <Welcome />;

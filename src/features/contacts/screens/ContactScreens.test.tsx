@@ -36,6 +36,24 @@ describe('detail', () => {
     expect(device.dialogs.shownDialogs).toMatchObject([{ details: { url: 'tel:+12025550143' } }]);
   });
 
+  test('sends an SMS to the only number that is not a fax', async () => {
+    const phones = [
+      { label: 'faxWork', value: '+12025550199' },
+      { label: 'mobile', value: '+12025550143' },
+    ];
+    const { device } = await openContact({ phones });
+
+    await pressControl('SMS');
+
+    expect(device.dialogs.shownDialogs).toMatchObject([{ details: { url: 'sms:+12025550143' } }]);
+  });
+
+  test('disables Call for an imported phone value that is not a number', async () => {
+    await openContact({ phone: 'ask reception' });
+
+    expect(await screen.findByRole('button', { name: 'Call' })).toBeDisabled();
+  });
+
   test('says so when no app can send e-mail', async () => {
     const { device } = await openContact({ email: 'ann@example.com' });
     device.system.unhandledUrlSchemes.add('mailto');

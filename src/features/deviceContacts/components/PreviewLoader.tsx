@@ -42,7 +42,7 @@ export function PreviewLoader({ bookId, onWrite }: PreviewLoaderProps): ReactNod
   });
   const preview = previewQuery.data;
   const name = book?.name ?? '';
-  const title = t(book?.isLocal ? 'deviceContacts.preview.changesTitle' : 'deviceContacts.preview.setAsLocalTitle');
+  const title = t(book?.isLocal ? 'deviceContacts.preview.changesTitle' : 'books.setAsLocal');
   const header = <StackHeader title={title} />;
 
   function reloadPreview(): void {

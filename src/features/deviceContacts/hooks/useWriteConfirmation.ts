@@ -41,7 +41,7 @@ export function useWriteConfirmation(
   return async function confirmWrite(policy) {
     const snapshot =
       snapshotsRef.current.get(preview) ??
-      (await runWithProgress(t('deviceContacts.confirm.savingSnapshot'), (options) =>
+      (await runWithProgress(t('backups.create.progress'), (options) =>
         snapshotDeviceContacts(services, preview, options),
       ));
     snapshotsRef.current.set(preview, snapshot);

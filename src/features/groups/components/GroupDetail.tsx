@@ -78,7 +78,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
       <IconButton
         icon="more-vert"
         color="accent"
-        label={t('groups.actionsFor', { name })}
+        label={t('common.actionsFor', { name })}
         onPress={() => openMenu.run(group)}
       />
     </>

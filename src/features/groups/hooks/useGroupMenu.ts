@@ -29,12 +29,12 @@ export function useGroupMenu(onDeleted?: () => void): (group: Group) => Promise<
       validate: (newName) => validateGroupName(newName, existingNames),
       onSubmit: (newName) => renameGroup(services, group.id, newName),
     });
-    if (name) showToast(t('groups.renamed', { name }), { undo: () => renameGroup(services, group.id, group.name) });
+    if (name) showToast(t('common.renamed', { name }), { undo: () => renameGroup(services, group.id, group.name) });
   }
 
   async function handleDelete({ id, name }: Group): Promise<void> {
     const isConfirmed = await confirmDeletion({
-      title: t('groups.deleteTitle', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('groups.deleteMessage', { dayCount: trashRetentionDays }),
       contactCount: 0,
     });

@@ -37,7 +37,7 @@ export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): Reac
         action={
           <IconButton
             icon="more-vert"
-            label={t('groups.actionsFor', { name: group.name })}
+            label={t('common.actionsFor', { name: group.name })}
             onPress={() => openMenu.run(group)}
           />
         }

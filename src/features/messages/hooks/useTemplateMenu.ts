@@ -24,13 +24,13 @@ export function useTemplateMenu(template: Template): () => Promise<void> {
     const isConfirmed = await askConfirmation({
       icon: 'delete',
       tone: 'danger',
-      title: t('messages.deleteTitle', { title }),
+      title: t('common.deleteTitle', { name: title }),
       message: t('messages.deleteMessage'),
       confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
     await deleteTemplate(services, templateId);
-    showToast(t('messages.deleted', { title }), { undo: () => storeTemplates(services, [template]) });
+    showToast(t('common.deleted', { name: title }), { undo: () => storeTemplates(services, [template]) });
   }
 
   return function showTemplateMenu() {

@@ -23,7 +23,7 @@ export async function saveTemplate(
 }
 
 export function duplicateTemplate(context: ServiceContext, template: Template): Promise<void> {
-  const title = truncateText(i18n.t('messages.copyTitle', { title: template.title }), MAX_TITLE_LENGTH);
+  const title = truncateText(i18n.t('common.copyName', { name: template.title }), MAX_TITLE_LENGTH);
   return saveTemplate(context, { ...template, title });
 }
 

@@ -56,7 +56,7 @@ export function KeepPackageCard({ receivedPackage, content }: KeepPackageCardPro
     const book = await runWithProgress(t('received.keeping', { name }), (options) =>
       createBook(services, { ...content, name }, 'received', options),
     );
-    showToast(t('books.created', { name: book.name }));
+    showToast(t('common.created', { name: book.name }));
     return book;
   }
 

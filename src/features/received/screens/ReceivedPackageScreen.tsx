@@ -28,14 +28,14 @@ function DeleteButton({ receivedPackage }: { receivedPackage: TransferPackage })
     const isConfirmed = await askConfirmation({
       icon: 'delete',
       tone: 'danger',
-      title: t('received.deleteTitle', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('received.deleteMessage', { peerName: receivedPackage.peerName }),
       confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
     await deletePackage(services, receivedPackage);
     navigation.goBack();
-    showToast(t('received.deleted', { name }));
+    showToast(t('common.deleted', { name }));
   });
   return (
     <IconButton icon="delete-outline" color="danger" label={t('received.delete')} onPress={confirmAndDelete.run} />

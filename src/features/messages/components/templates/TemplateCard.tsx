@@ -26,7 +26,7 @@ export function TemplateCard({ template }: { template: Template }): ReactNode {
         title={title}
         subtitle={collapseWhitespace(body)}
         maxLineCount={2}
-        action={<IconButton icon="more-vert" label={t('messages.actionsFor', { title })} onPress={showMenu.run} />}
+        action={<IconButton icon="more-vert" label={t('common.actionsFor', { name: title })} onPress={showMenu.run} />}
         onPress={() => navigation.navigate('TemplateEditor', { templateId })}
         onLongPress={() => showMenu.run()}
       />
