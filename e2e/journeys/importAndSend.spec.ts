@@ -35,6 +35,8 @@ test('imported and edited contacts reach a second phone and merge into its local
   await changeCompany(sender, 'Nkechi Okafor', 'City Opera');
   const receiver = await context.newPage();
   await completeFirstLaunch(receiver, 2);
+  await openTab(receiver, 'Transfer');
+  await pressControl(receiver, 'Receive', 'radio');
 
   await sendOpenBook(sender, receiver);
   await pressControl(receiver, 'Merge into a book');

@@ -9,10 +9,8 @@ export async function completeFirstLaunch(page: Page, contactCount: number) {
   await expect(getControl(page, /^Local, On this phone/)).toBeVisible();
 }
 
-/** Sends the sender's open book, and leaves the receiver on the received package. */
+/** Sends the sender's open book to a receiver that is on Receive, and opens the package there. */
 export async function sendOpenBook(sender: Page, receiver: Page) {
-  await openTab(receiver, 'Transfer');
-  await pressControl(receiver, 'Receive', 'radio');
   await sender.bringToFront();
   await openTab(sender, 'Transfer');
   await pressControl(sender, 'Find nearby devices');
