@@ -1,9 +1,8 @@
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import type { Transaction } from '../database/database';
 import type { BookContent } from '../domain/book';
-import { AppError } from '../domain/errors';
 import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
-import { readAbook } from '../formats/abook/readAbook';
+import { countStoredContacts, readStoredAbook } from '../formats/abook/readStoredAbook';
 import { serializeAbook } from '../formats/abook/writeAbook';
 import type { ServiceContext } from './context';
 import { createDocumentPath } from './filePaths';
@@ -13,22 +12,13 @@ export interface StoredDocument {
   byteCount: number;
 }
 
-function decodeDocument(bytes: Uint8Array): string {
-  try {
-    return utf8toString(bytes);
-  } catch (error) {
-    throw new AppError('invalidBackup', 'The document is not valid UTF-8', { cause: error });
-  }
-}
-
 /** Reads the document of a snapshot or a received package. A damaged one rejects with `invalidBackup`. */
 export async function readBookDocument(
   context: ServiceContext,
   path: string,
   options?: JobOptions,
 ): Promise<BookContent> {
-  const { content } = await readAbook(decodeDocument(await context.files.readBytes(path)), options);
-  return content;
+  return readStoredAbook(await context.files.readBytes(path), options);
 }
 
 /** Writes `content` to a new file, reads it back and counts its contacts. A failure leaves no file. */
@@ -48,9 +38,9 @@ export async function writeBookDocument(
       byteCount += bytes.length;
       await yieldIfDue();
     }
-    const { contacts } = await readBookDocument(context, path, options);
-    if (contacts.length !== content.contacts.length) {
-      throw new Error(`${path} holds ${contacts.length} contacts, expected ${content.contacts.length}`);
+    const contactCount = await countStoredContacts(await context.files.readBytes(path), options);
+    if (contactCount !== content.contacts.length) {
+      throw new Error(`${path} holds ${contactCount} contacts, expected ${content.contacts.length}`);
     }
     return { path, byteCount };
   } catch (error) {

@@ -1,6 +1,6 @@
 import { buildContacts } from '../../../test/factories';
 import type { BookContent } from '../../domain/book';
-import { readStoredAbook } from './readStoredAbook';
+import { countStoredContacts, readStoredAbook } from './readStoredAbook';
 import { ABOOK_FOOTER, serializeAbook } from './writeAbook';
 
 /** Spans several chunks. Its notes hold the contact separator and multi-byte characters. */
@@ -12,6 +12,10 @@ function encodeDocument(content: BookContent) {
 
 test('reads a document of several chunks', async () => {
   expect(await readStoredAbook(encodeDocument(LARGE_CONTENT))).toEqual(LARGE_CONTENT);
+});
+
+test('counts the contacts of all chunks', async () => {
+  expect(await countStoredContacts(encodeDocument(LARGE_CONTENT))).toBe(2000);
 });
 
 test('reads contacts that are each larger than a chunk', async () => {

@@ -1,5 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import type { BookContent, PortableContact } from '../../domain/book';
+import type { BookContent } from '../../domain/book';
 import { AppError } from '../../domain/errors';
 import { yieldIfDue, type JobOptions } from '../../domain/jobs';
 import { readAbook } from './readAbook';
@@ -25,23 +25,47 @@ function findContactSeparator(bytes: Uint8Array, minIndex: number): number {
   return bytes.length;
 }
 
-/**
- * Reads the output of `serializeAbook`, which has the header and each contact on a line of their own. Each chunk of
- * lines is parsed as a document with that header, because one `JSON.parse` of a large book would block the UI.
- */
-export async function readStoredAbook(bytes: Uint8Array, { signal }: JobOptions = {}): Promise<BookContent> {
+/** Yields small documents that each have the header of `bytes` and a run of its contact lines. */
+function* splitDocument(bytes: Uint8Array): Generator<string> {
   let startIndex = bytes.indexOf(LINE_FEED) + 1;
   const header = decodeUtf8(bytes.subarray(0, startIndex));
-  const contacts: PortableContact[] = [];
-  for (;;) {
+  while (startIndex <= bytes.length) {
     const endIndex = findContactSeparator(bytes, startIndex + CHUNK_BYTE_COUNT);
-    const isLastChunk = endIndex === bytes.length;
-    const lines = decodeUtf8(bytes.subarray(startIndex, endIndex));
     // The last chunk must bring its own footer, so a truncated document is rejected.
-    const { content } = await readAbook(header + lines + (isLastChunk ? '' : ABOOK_FOOTER), { signal });
-    for (const contact of content.contacts) contacts.push(contact);
-    if (isLastChunk) return { ...content, contacts };
+    yield header + decodeUtf8(bytes.subarray(startIndex, endIndex)) + (endIndex < bytes.length ? ABOOK_FOOTER : '');
     startIndex = endIndex + 1;
-    await yieldIfDue();
   }
+}
+
+async function forEachChunk(
+  bytes: Uint8Array,
+  visitChunk: (chunk: BookContent) => void,
+  { signal }: JobOptions = {},
+): Promise<void> {
+  for (const text of splitDocument(bytes)) {
+    visitChunk((await readAbook(text, { signal })).content);
+    if (bytes.length > CHUNK_BYTE_COUNT) await yieldIfDue();
+  }
+}
+
+/**
+ * Reads the output of `serializeAbook`, which has the header and each contact on a line of their own. It is parsed in
+ * chunks, because one `JSON.parse` of a large book would block the UI.
+ */
+export async function readStoredAbook(bytes: Uint8Array, options?: JobOptions): Promise<BookContent> {
+  const content: BookContent = { name: '', groups: [], contacts: [] };
+  function addChunk({ name, groups, contacts }: BookContent): void {
+    content.name = name;
+    content.groups = groups;
+    for (const contact of contacts) content.contacts.push(contact);
+  }
+  await forEachChunk(bytes, addChunk, options);
+  return content;
+}
+
+/** Parses every contact as `readStoredAbook` does, but keeps none in memory. */
+export async function countStoredContacts(bytes: Uint8Array, options?: JobOptions): Promise<number> {
+  let contactCount = 0;
+  await forEachChunk(bytes, (chunk) => (contactCount += chunk.contacts.length), options);
+  return contactCount;
 }
