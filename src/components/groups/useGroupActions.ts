@@ -5,7 +5,7 @@ import { addGroupMembers, createGroup, discardGroup, removeGroupMembers } from '
 import { useServices } from '../../store/services';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useToasts } from '../../ui/toasts/ToastProvider';
-import { validateGroupName } from '../pickers/namePrompts';
+import { validateGroupName } from '../pickers/nameValidation';
 
 interface GroupActions {
   /** Asks for a name. Resolves false on cancel. */

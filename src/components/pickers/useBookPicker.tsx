@@ -5,7 +5,7 @@ import { useServices } from '../../store/services';
 import { BookCover } from '../../ui/BookCover';
 import type { SheetOption } from '../../ui/sheets/OptionSheet';
 import { useSheets } from '../../ui/sheets/useSheets';
-import { useNewBookPrompt } from './namePrompts';
+import { useNewBookPrompt } from './useNewBookPrompt';
 
 const NEW_BOOK_VALUE = 'newBook';
 

@@ -13,7 +13,7 @@ export function useSnapshotActions({ snapshot, book, bookName: name, isLastCopy 
   const { t } = useTranslation();
   const services = useServices();
   const navigation = useAppNavigation();
-  const { askConfirmation, runWithProgress } = useSheets();
+  const { askConfirmation } = useSheets();
   const { showToast } = useToasts();
   const confirmDeletion = useDeleteConfirmation();
   const exportFiles = useFileExport();

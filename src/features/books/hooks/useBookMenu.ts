@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { validateBookName } from '../../../components/pickers/namePrompts';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
+import { validateBookName } from '../../../components/pickers/nameValidation';
 import { useRestoreSnapshot } from '../../../components/useRestoreSnapshot';
 import { useScopeActions } from '../../../components/useScopeActions';
 import { normalizeBookName, type AddressBook, type ContactScope } from '../../../domain/book';

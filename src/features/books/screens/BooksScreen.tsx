@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UpcomingBirthdays } from '../../../components/birthdays/UpcomingBirthdays';
 import { ContactAccessBanner } from '../../../components/deviceSync/ContactAccessBanner';
 import { useImportFile } from '../../../components/fileImport/useImportFile';
-import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
+import { useNewBookPrompt } from '../../../components/pickers/useNewBookPrompt';
 import type { AddressBook } from '../../../domain/book';
 import { showTab, useAppNavigation } from '../../../navigation/navigation';
 import { useBooks } from '../../../store/books';

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
+import { useNewBookPrompt } from '../../../components/pickers/useNewBookPrompt';
 import type { AddressBook } from '../../../domain/book';
 import { useAppNavigation } from '../../../navigation/navigation';
 import { useActiveBook } from '../../../store/books';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { validateBookName } from '../../../components/pickers/namePrompts';
+import { validateBookName } from '../../../components/pickers/nameValidation';
 import { useBookPicker } from '../../../components/pickers/useBookPicker';
 import type { AddressBook } from '../../../domain/book';
 import { useBooks } from '../../../store/books';

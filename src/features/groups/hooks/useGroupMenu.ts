@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteConfirmation } from '../../../components/deletion/useDeleteConfirmation';
-import { validateGroupName } from '../../../components/pickers/namePrompts';
+import { validateGroupName } from '../../../components/pickers/nameValidation';
 import { listGroups } from '../../../database/groups';
 import type { Group } from '../../../domain/group';
 import { renameGroup, restoreGroup, trashGroup } from '../../../services/groups';

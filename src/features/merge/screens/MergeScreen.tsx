@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNewBookPrompt } from '../../../components/pickers/namePrompts';
+import { useNewBookPrompt } from '../../../components/pickers/useNewBookPrompt';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useBooks } from '../../../store/books';
 import { ShelfMark } from '../../../ui/BookCover';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactAccessBanner } from '../../../components/deviceSync/ContactAccessBanner';
-import { validateBookName } from '../../../components/pickers/namePrompts';
+import { validateBookName } from '../../../components/pickers/nameValidation';
 import { normalizeBookName, type AddressBook, type BookContent } from '../../../domain/book';
 import type { TransferPackage } from '../../../domain/transferPackage';
 import { useAppNavigation } from '../../../navigation/navigation';

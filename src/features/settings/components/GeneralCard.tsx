@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceName } from '../../../components/pickers/namePrompts';
+import { useDeviceName } from '../../../components/pickers/useDeviceName';
 import { updateSettings } from '../../../services/settings';
 import { useServices } from '../../../store/services';
 import { useSettings } from '../../../store/settings';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceName } from '../../../components/pickers/namePrompts';
+import { useDeviceName } from '../../../components/pickers/useDeviceName';
 import { Card } from '../../../ui/Card';
 import { IconCircle } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useDeviceName } from '../../../components/pickers/namePrompts';
+import { useDeviceName } from '../../../components/pickers/useDeviceName';
 import { useServices } from '../../../store/services';
 import { playHaptic } from '../../../ui/haptics';
 import { useSheets } from '../../../ui/sheets/useSheets';

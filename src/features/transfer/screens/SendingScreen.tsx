@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useDeviceName } from '../../../components/pickers/namePrompts';
+import { useDeviceName } from '../../../components/pickers/useDeviceName';
 import type { ScreenProps } from '../../../navigation/navigation';
 import { useServices } from '../../../store/services';
 import { StackHeader } from '../../../ui/headers/StackHeader';

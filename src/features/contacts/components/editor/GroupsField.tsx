@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { validateGroupName } from '../../../../components/pickers/namePrompts';
+import { validateGroupName } from '../../../../components/pickers/nameValidation';
 import { useGroups } from '../../../../store/groups';
 import { Chip } from '../../../../ui/Chip';
 import { Section } from '../../../../ui/Section';
