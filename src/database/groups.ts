@@ -2,6 +2,7 @@ import { getGroupNameKey, normalizeGroupName, normalizeGroupNames, type Group } 
 import { sortByName } from '../domain/naturalOrder';
 import { recordBookChange, undeleteBook } from './books';
 import type { SqlReader, Transaction } from './database';
+import { queryIds } from './queries';
 import { JSON_LIST } from './rows';
 import { purgeTrashIds } from './trash';
 
@@ -68,13 +69,13 @@ export async function insertGroupMembers(
   { id, bookId }: Pick<Group, 'id' | 'bookId'>,
   contactIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await transaction.queryRows<{ id: string }>(
+  const addedIds = await queryIds(
+    transaction,
     // The unary plus makes SQLite look up each id instead of scanning the book.
     `SELECT id FROM contacts WHERE id IN ${JSON_LIST} AND +book_id = ? AND deleted_at IS NULL
        AND id NOT IN (SELECT contact_id FROM group_members WHERE group_id = ?)`,
     [JSON.stringify(contactIds), bookId, id],
   );
-  const addedIds = rows.map((row) => row.id);
   await transaction.executeStatement(
     'INSERT INTO group_members (group_id, contact_id) SELECT ?, value FROM json_each(?)',
     [id, JSON.stringify(addedIds)],
@@ -112,7 +113,8 @@ export async function undeleteGroups(
   time: number,
 ): Promise<void> {
   const parameters = [JSON.stringify(groupIds)];
-  const books = await transaction.queryRows<{ id: string }>(
+  const bookIds = await queryIds(
+    transaction,
     `SELECT DISTINCT book_id AS id FROM contact_groups WHERE contact_groups.id IN ${JSON_LIST}`,
     parameters,
   );
@@ -130,8 +132,8 @@ export async function undeleteGroups(
     parameters,
   );
   await purgeTrashIds(transaction, 'group', groupIds);
-  for (const book of books) {
-    await undeleteBook(transaction, book.id);
-    await recordBookChange(transaction, book.id, time);
+  for (const bookId of bookIds) {
+    await undeleteBook(transaction, bookId);
+    await recordBookChange(transaction, bookId, time);
   }
 }

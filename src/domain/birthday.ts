@@ -5,8 +5,11 @@ export interface Birthday {
   day: number;
 }
 
+export const LEAP_YEAR = 2000;
+/** Apple stores this leap year in a date without one. It also reaches vCard files and synced Android accounts. */
+export const OMITTED_YEAR = 1604;
+
 const BIRTHDAY_PATTERN = /^(?:(\d{4})|-)-(\d{2})-(\d{2})$/;
-const LEAP_YEAR = 2000;
 
 /** Returns whether the date exists. Without a year, 29 February does. */
 export function isValidBirthday({ year, month, day }: Birthday): boolean {

@@ -1,12 +1,9 @@
-import { isValidBirthday, serializeBirthday } from '../domain/birthday';
+import { isValidBirthday, OMITTED_YEAR, serializeBirthday } from '../domain/birthday';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The stored form of a date under each order, or null where that order gives no date. */
 type DateReadings = Record<DateOrder, string | null>;
-
-/** vCard 3.0 has no date without a year. Apple writes this leap year in its place, and other apps follow. */
-export const OMITTED_YEAR = 1604;
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 

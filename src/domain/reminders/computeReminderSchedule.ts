@@ -1,9 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { LEAP_YEAR } from '../birthday';
 import { getReminderDate, type MonthDay } from './birthdayDates';
 import type { BirthdayGroup } from './birthdayPeople';
 import { parseTime, type ReminderSettings, type TimeOfDay } from './reminderSettings';
 
-const LEAP_YEAR = 2000;
 const COMMON_YEAR = 2001;
 const ONE_TIME_OCCURRENCE_COUNT = 2;
 /** In the last days of December, the reminders of this year's and of next year's birthday may both have passed. */

@@ -1,9 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { serializeAppleLabel } from '../../domain/appleLabels';
+import { OMITTED_YEAR } from '../../domain/birthday';
 import type { PortableContact } from '../../domain/book';
 import { ADDRESS_PART_NAMES, type LabeledValue } from '../../domain/contact';
 import { getDisplayName, getFullName } from '../../domain/names';
-import { OMITTED_YEAR } from '../dateText';
 import { findTypeForLabel } from './vcardLabels';
 import { escapeText, foldLine } from './vcardText';
 

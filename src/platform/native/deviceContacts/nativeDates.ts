@@ -1,13 +1,11 @@
 import type { ContactDate } from 'expo-contacts';
 import { getContactsAsync } from 'expo-contacts/legacy';
-import { isValidBirthday, parseBirthday, serializeBirthday } from '../../../domain/birthday';
+import { isValidBirthday, OMITTED_YEAR, parseBirthday, serializeBirthday } from '../../../domain/birthday';
 import { uniqueBy } from '../../../domain/collections';
 import type { ContactData, LabeledValue } from '../../../domain/contact';
 import { getLabeledValueKey } from '../../../domain/deviceSync/entryChanges';
 
 const BIRTHDAY_LABEL = 'birthday';
-/** iCloud stores this year for a date without one, and it reaches Android through synced accounts. */
-const PLACEHOLDER_YEAR = 1604;
 /** Covers `1990-03-01`, `19900301`, `1990/3/1`, `--03-01` and `--0301`, each with an optional time. */
 const RAW_DATE_PATTERN = /^(\d{4}|-)(?:[-/.](\d{1,2})[-/.](\d{1,2})|-?(\d{2})(\d{2}))(?:[T ].*)?$/;
 
@@ -23,8 +21,8 @@ type DateFields = Pick<ContactData, 'birthday' | 'dates'>;
 export function fromNativeDate(date: ContactDate | null | undefined): string {
   if (!date) return '';
   const { month, day } = date;
-  const year = date.year ?? PLACEHOLDER_YEAR;
-  const birthday = { year: year >= 1000 && year <= 9999 && year !== PLACEHOLDER_YEAR ? year : null, month, day };
+  const year = date.year ?? OMITTED_YEAR;
+  const birthday = { year: year >= 1000 && year <= 9999 && year !== OMITTED_YEAR ? year : null, month, day };
   return isValidBirthday(birthday) ? serializeBirthday(birthday) : '';
 }
 
