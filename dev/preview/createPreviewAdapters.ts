@@ -16,7 +16,7 @@ import { PreviewHtmlPreview } from './PreviewHtmlPreview';
 import { PreviewTimePicker } from './PreviewTimePicker';
 
 /** Each of these erases the device. They are removed from the address, so that a reload keeps later changes. */
-const INSTALL_PARAMETERS = ['fresh', 'reset', 'contacts'];
+const INSTALL_PARAMETERS = ['fresh', 'reset', 'contacts', 'phoneContacts'];
 
 async function openPreviewDevice(): Promise<PreviewDevice> {
   const parameters = new URLSearchParams(location.search);
