@@ -1,4 +1,5 @@
 import { parseAppleLabel } from '../../domain/appleLabels';
+import { OMITTED_YEAR } from '../../domain/birthday';
 import type { ListFieldName, TextFieldName } from '../../domain/contact';
 import { findStandardLabel } from '../../domain/labels';
 import { addDate, addText } from '../contactValues';
@@ -36,6 +37,10 @@ function createTextReader(fieldName: TextFieldName, label: string): PropertyRead
 
 function createEntryReader(fieldName: ListFieldName): PropertyReader {
   return ({ contact }, value, { label }) => contact[fieldName].push({ label, value: unescapeText(value) });
+}
+
+function getDateText(value: string, { omittedYear }: PropertyHeader): string {
+  return unescapeText(omittedYear ? value.replace(omittedYear, String(OMITTED_YEAR)) : value);
 }
 
 function parseUid(value: string): string {
@@ -81,10 +86,10 @@ const READER_BY_NAME: Record<string, PropertyReader> = {
   'X-SOCIALPROFILE': createEntryReader('urls'),
   ADR: readAddress,
   LABEL: (card, value, { label }) => card.printedAddresses.push({ label, value: unescapeText(value) }),
-  BDAY: ({ contact, reportWarning }, value) =>
-    addDate(contact, 'birthday', { label: 'Birthday', value: unescapeText(value) }, reportWarning),
-  'X-ABDATE': ({ contact, reportWarning }, value, { label }) =>
-    addDate(contact, 'dates', { label, value: unescapeText(value) }, reportWarning),
+  BDAY: ({ contact, reportWarning }, value, header) =>
+    addDate(contact, 'birthday', { label: 'Birthday', value: getDateText(value, header) }, reportWarning),
+  'X-ABDATE': ({ contact, reportWarning }, value, header) =>
+    addDate(contact, 'dates', { label: header.label, value: getDateText(value, header) }, reportWarning),
   RELATED: createEntryReader('relations'),
   'X-ABRELATEDNAMES': createEntryReader('relations'),
   IMPP: readMessenger,

@@ -21,6 +21,14 @@ describe('lines', () => {
     expect(contact.notes).toBe('张\nhas tea');
   });
 
+  test('decodes a note in base64', async () => {
+    expect((await readCard('NOTE;CHARSET=UTF-8;ENCODING=BASE64:5byg', ' 5Lyf')).notes).toBe('张伟');
+  });
+
+  test('drops the year that X-APPLE-OMIT-YEAR names', async () => {
+    expect((await readCard('BDAY;X-APPLE-OMIT-YEAR=1900:1900-05-21')).birthday).toBe('--05-21');
+  });
+
   test('decodes each property in its own charset', async () => {
     const contact = await readCard('N;CHARSET=GB2312:\xd6\xa3;\xce\xb0', 'ORG;CHARSET=ISO-8859-1:Caf\xe9');
 

@@ -1,7 +1,7 @@
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { findStandardLabel } from '../../domain/labels';
 import { getLabelForTypes } from './vcardLabels';
-import { decodeQuotedPrintable } from './vcardText';
+import { decodeBase64Text, decodeQuotedPrintable } from './vcardText';
 
 /** The part of a line before its value, such as `item1.TEL;TYPE=CELL`. */
 export interface PropertyHeader {
@@ -14,7 +14,10 @@ export interface PropertyHeader {
   printedAddress: string;
   /** Undefined when no known charset is declared. */
   charset: string | undefined;
-  isQuotedPrintable: boolean;
+  /** The year that Apple writes in a date that has none. */
+  omittedYear: string | undefined;
+  /** Set for a text value in quoted-printable or base64. */
+  decodeTransferEncoding: ((value: string) => string) | undefined;
   isBase64: boolean;
 }
 
@@ -23,6 +26,7 @@ const PARAMETER_PATTERN = /;(?:([\w-]+)=)?((?:"[^"]*"|[^;])*)/g;
 const BARE_ENCODING_PATTERN = /^(?:quoted-printable|base64|[78]bit)$/i;
 /** Samsung writes a custom label as `X-CUSTOM(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,=47=79=6D)`. */
 const SAMSUNG_LABEL_PATTERN = /^X-CUSTOM\(.*,([^,]*)\)$/i;
+const TEXT_PROPERTY_PATTERN = /^(?:N|FN|NICKNAME|ORG|TITLE|NOTE|ADR|LABEL)$/i;
 const MAX_HEADER_LENGTH = 4096;
 
 /** Returns the values of each parameter. vCard 2.1 omits the names TYPE and ENCODING. */
@@ -47,6 +51,8 @@ export function parseHeader(
   const parameters = parseParameters(text);
   const charset = normalizeEncoding(parameters.get('CHARSET')?.[0] ?? '') ?? undefined;
   const transferEncoding = parameters.get('ENCODING')?.[0]?.toUpperCase();
+  const isBase64 = transferEncoding === 'B' || transferEncoding === 'BASE64';
+  const decodeBase64 = isBase64 && TEXT_PROPERTY_PATTERN.test(name) ? decodeBase64Text : undefined;
   const label = parameters.get('X-SERVICE-TYPE')?.[0] ?? getLabelForTypes(parameters.get('TYPE') ?? []);
   return {
     name: name.toUpperCase(),
@@ -54,7 +60,8 @@ export function parseHeader(
     label: findStandardLabel(label) ?? decodeLabel(label, charset),
     printedAddress: decodeLabel(parameters.get('LABEL')?.join(',') ?? '', charset),
     charset,
-    isQuotedPrintable: transferEncoding === 'QUOTED-PRINTABLE',
-    isBase64: transferEncoding === 'B' || transferEncoding === 'BASE64',
+    omittedYear: parameters.get('X-APPLE-OMIT-YEAR')?.[0],
+    decodeTransferEncoding: transferEncoding === 'QUOTED-PRINTABLE' ? decodeQuotedPrintable : decodeBase64,
+    isBase64,
   };
 }

@@ -5,7 +5,6 @@ import { decodeText, hasUndecodedCharacter } from '../decodeText';
 import type { ReportWarning } from '../importResult';
 import { parseHeader, type PropertyHeader } from './vcardHeader';
 import { readUnfoldedChunks } from './vcardLines';
-import { decodeQuotedPrintable } from './vcardText';
 
 const MAX_CACHED_HEADER_COUNT = 1000;
 
@@ -50,8 +49,10 @@ export async function forEachProperty(
     return decodeBytes(byteText, hasByteOrderMark ? 'utf-8' : charset);
   }
 
-  function decodeValue(byteText: string, { isQuotedPrintable, charset }: PropertyHeader): string {
-    return isQuotedPrintable ? decodeBytes(decodeQuotedPrintable(byteText), charset) : decodeLiteral(byteText, charset);
+  function decodeValue(byteText: string, { decodeTransferEncoding, charset }: PropertyHeader): string {
+    return decodeTransferEncoding
+      ? decodeBytes(decodeTransferEncoding(byteText), charset)
+      : decodeLiteral(byteText, charset);
   }
 
   function prepareHeader(text: string): PreparedHeader | null {
@@ -69,7 +70,7 @@ export async function forEachProperty(
       const prepared = preparedByText.get(headerText) ?? prepareHeader(headerText);
       if (!prepared) {
         if (match[0].trim() !== '') reportWarning('unreadableValue', decodeLiteral(match[0]));
-      } else if (asciiValue !== undefined && !prepared.header.isQuotedPrintable) {
+      } else if (asciiValue !== undefined && !prepared.header.decodeTransferEncoding) {
         prepared.visitValue(asciiValue.trim());
       } else {
         prepared.visitValue(decodeValue(asciiValue ?? match[3] ?? '', prepared.header).trim());

@@ -1,3 +1,5 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { isAscii } from '../../domain/text';
 
 const MAX_LINE_BYTE_COUNT = 75;
@@ -35,6 +37,15 @@ export function decodeQuotedPrintable(byteText: string): string {
   return byteText
     .replace(/=$/, '')
     .replace(/=([0-9a-f]{2})/gi, (_, digits: string) => String.fromCharCode(parseInt(digits, 16)));
+}
+
+/** Returns text with one character per byte, or `text` itself when it is not base64. */
+export function decodeBase64Text(text: string): string {
+  try {
+    return isomorphicDecode(fromBase64(text.replace(/\s/g, '')));
+  } catch {
+    return text;
+  }
 }
 
 function countCharacterBytes(character: string): number {
