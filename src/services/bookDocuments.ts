@@ -1,4 +1,3 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import type { Transaction } from '../database/database';
 import type { BookContent } from '../domain/book';
 import { throwIfCancelled, yieldIfDue, type JobOptions } from '../domain/jobs';
@@ -6,6 +5,7 @@ import { countStoredContacts, readStoredAbook } from '../formats/abook/readStore
 import { serializeAbook } from '../formats/abook/writeAbook';
 import type { ServiceContext } from './context';
 import { createDocumentPath } from './filePaths';
+import { createTextFileWriter } from './textFileWriter';
 
 export interface StoredDocument {
   path: string;
@@ -29,20 +29,19 @@ export async function writeBookDocument(
 ): Promise<StoredDocument> {
   const path = createDocumentPath(context);
   try {
-    let byteCount = 0;
-    await context.files.writeBytes(path, new Uint8Array());
+    const writer = await createTextFileWriter(context.files, path);
     for (const chunk of serializeAbook(content)) {
       throwIfCancelled(options.signal);
-      const bytes = utf8fromString(chunk);
-      await context.files.appendBytes(path, bytes);
-      byteCount += bytes.length;
+      await writer.writeText(chunk);
       await yieldIfDue();
     }
-    const contactCount = await countStoredContacts(await context.files.readBytes(path), options);
+    await writer.endFile('');
+    const bytes = await context.files.readBytes(path);
+    const contactCount = await countStoredContacts(bytes, options);
     if (contactCount !== content.contacts.length) {
       throw new Error(`${path} holds ${contactCount} contacts, expected ${content.contacts.length}`);
     }
-    return { path, byteCount };
+    return { path, byteCount: bytes.length };
   } catch (error) {
     await discardBookDocument(context, path);
     throw error;
