@@ -40,7 +40,7 @@ test('spreadsheet', async ({ page }) => {
   await captureStep(page, 'Where they go', 'review-warnings');
   await pressControl(page, 'View all');
   await captureStep(page, '4 warnings', 'warnings');
-  await pressControl(page, 'Back');
+  await pressControl(page, 'Done');
   await pressControl(page, 'Import 4 contacts');
   await expect(getControl(page, /^Priya Nair/)).toBeVisible();
   await captureScreen(page, 'import-done');

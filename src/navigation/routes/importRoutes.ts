@@ -1,5 +1,4 @@
 export type ImportFlowRoutes = {
   /** `path` is the app's temporary copy of the file. */
   FileImport: { path: string; fileName: string };
-  ImportWarnings: undefined;
 };

@@ -9,8 +9,7 @@ import { formatNumber } from '../../../i18n/formatValues';
 import { Card } from '../../../ui/Card';
 import { Section } from '../../../ui/Section';
 import { StatisticsCard } from '../../../ui/StatisticsCard';
-import { TextButton } from '../../../ui/TextButton';
-import { useShowWarnings } from '../hooks/warningList';
+import { TruncatedList } from '../../../ui/TruncatedList';
 import { WarningRow } from './WarningRow';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -43,22 +42,17 @@ export function ResultStatistics({ result: { content, warnings } }: { result: Im
 
 export function WarningsSection({ warnings }: { warnings: ImportWarning[] }): ReactNode {
   const { t } = useTranslation();
-  const showWarnings = useShowWarnings();
   if (warnings.length === 0) return null;
+  const title = t('fileImport.warningCount', { count: warnings.length });
   return (
-    <Section
-      title={t('fileImport.warningCount', { count: warnings.length })}
-      trailing={
-        warnings.length > PREVIEW_ROW_COUNT && (
-          <TextButton label={t('common.viewAll')} onPress={() => showWarnings(warnings)} />
-        )
-      }
-    >
-      <Card>
-        {warnings.slice(0, PREVIEW_ROW_COUNT).map((warning, index) => (
-          <WarningRow key={index} warning={warning} />
-        ))}
-      </Card>
+    <Section title={title}>
+      <TruncatedList
+        title={title}
+        items={warnings}
+        maxRowCount={PREVIEW_ROW_COUNT}
+        showAllLabel={t('common.viewAll')}
+        renderItem={(warning) => <WarningRow warning={warning} />}
+      />
     </Section>
   );
 }

@@ -6,9 +6,9 @@ import type { Channel, MessageText } from '../../../../domain/messages/template'
 import { formatDisplayName } from '../../../../i18n/formatValues';
 import { Row } from '../../../../ui/Row';
 import { Section } from '../../../../ui/Section';
+import { TruncatedList } from '../../../../ui/TruncatedList';
 import { MessagePreview } from '../MessageBubble';
 import { RecipientAvatar } from './RecipientAvatar';
-import { TruncatedList } from './TruncatedList';
 
 export function PreviewList({ recipients, text }: { recipients: Recipient[]; text: MessageText }): ReactNode {
   const { t } = useTranslation();

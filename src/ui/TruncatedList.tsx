@@ -1,12 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../../ui/Card';
-import { CardList } from '../../../../ui/CardList';
-import { Screen } from '../../../../ui/Screen';
-import { FullSheetHeader } from '../../../../ui/sheets/FullSheetHeader';
-import { useSheets } from '../../../../ui/sheets/useSheets';
-import { TextButton } from '../../../../ui/TextButton';
-import { useAction } from '../../../../ui/useAction';
+import { Card } from './Card';
+import { CardList } from './CardList';
+import { Screen } from './Screen';
+import { FullSheetHeader } from './sheets/FullSheetHeader';
+import { useSheets } from './sheets/useSheets';
+import { TextButton } from './TextButton';
+import { useAction } from './useAction';
 
 interface TruncatedListProps<TItem> {
   /** The title of the sheet. */
