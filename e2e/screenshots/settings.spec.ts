@@ -11,7 +11,7 @@ test('More, Settings and About', async ({ page }) => {
   await captureScreen(page, 'settings-top');
   await pressControl(page, 'Same name', 'switch');
   await expect(getControl(page, 'Same name', 'switch')).not.toBeChecked();
-  await pressControl(page, 'Same e-mail address', 'switch');
+  await pressControl(page, 'Same e-mail', 'switch');
   await getControl(page, /^About Cardshelf/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-bottom');
   await pressControl(page, /^About Cardshelf/);

@@ -10,7 +10,6 @@ export const settings = {
   shortenRetentionMessage: 'Anything that has been in Trash longer than that is deleted now, for good.',
   reminders: 'Birthday reminders',
   duplicates: 'Find duplicates by',
-  duplicateKeys: { name: 'Same name', phone: 'Same phone number', email: 'Same e-mail address' },
   lastDuplicateKey: 'At least one stays on',
   general: 'General',
   appearance: 'Appearance',

@@ -12,7 +12,6 @@ export const settings: Translation<typeof english> = {
   shortenRetentionMessage: '在回收站中超过这个时间的项目将立即被永久删除。',
   reminders: '生日提醒',
   duplicates: '查重依据',
-  duplicateKeys: { name: '姓名相同', phone: '电话号码相同', email: '邮箱地址相同' },
   lastDuplicateKey: '至少保留一项',
   general: '通用',
   appearance: '外观',
@@ -30,7 +29,7 @@ export const settings: Translation<typeof english> = {
     transfer: { title: '经你同意才会发送', text: '双方核对验证码后，数据加密直传到对方手机。' },
     system: {
       title: '手机可能同步的内容',
-      text: '写入手机的联系人会随手机的账号（如 iCloud 或 Google）同步。在 iPhone 上，设备备份会包含你的通讯录。',
+      text: '写入手机的联系人会随手机的账户（如 iCloud 或 Google）同步。在 iPhone 上，设备备份会包含你的通讯录。',
     },
     backups: { title: '随时可以带走', text: '删除应用会同时删除其中的通讯录和快照。请不时导出备份并妥善保存。' },
   },

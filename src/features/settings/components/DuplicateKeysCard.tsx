@@ -29,7 +29,7 @@ export function DuplicateKeysCard(): ReactNode {
           <SwitchRow
             key={key}
             leading={<IconCircle name={ICON_BY_KEY[key]} tone="warning" />}
-            title={t(`settings.duplicateKeys.${key}`)}
+            title={t(`duplicates.reasons.${key}`)}
             subtitle={isLastKey ? t('settings.lastDuplicateKey') : undefined}
             isOn={isOn}
             isDisabled={isLastKey}
