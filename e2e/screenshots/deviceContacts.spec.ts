@@ -112,7 +112,7 @@ test.describe('on a small phone, in Chinese and dark', () => {
 
   test('preview', async ({ page }) => {
     await openApp(page, 'locale=zh-CN');
-    await pressControl(page, 'Work的操作');
+    await pressControl(page, '“Work”的操作');
     await pressControl(page, /^设为本机通讯录/);
     await expect(getControl(page, /^替换/, 'radio')).toBeVisible();
     await captureScreen(page, 'deviceContacts-preview-small');
