@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from './Card';
 import { useContentBottomPadding } from './Screen';
 import { READABLE_COLUMN, SPACING } from './theme/metrics';
+import { useListExtent } from './useListExtent';
 
 interface CardListProps<TItem> {
   items: readonly TItem[];
@@ -25,9 +26,12 @@ export function CardList<TItem>({
   footer,
 }: CardListProps<TItem>): ReactNode {
   const paddingBottom = useContentBottomPadding();
+  const { length, scrollProps } = useListExtent(items.length);
+  const reachedItems = useMemo(() => items.slice(0, length), [items, length]);
   return (
     <FlashList
-      data={items}
+      {...scrollProps}
+      data={reachedItems}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View style={[styles.column, variant === 'separate' && index > 0 && styles.spacedAbove]}>

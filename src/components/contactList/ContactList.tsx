@@ -16,14 +16,12 @@ import { SkeletonRow } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { READABLE_COLUMN, SPACING } from '../../ui/theme/metrics';
 import { createStyleHook } from '../../ui/theme/theme';
+import { useListExtent } from '../../ui/useListExtent';
 import { ContactRow } from './ContactRow';
 import { computeListLayout, getListItem, getSectionStartIndex } from './listLayout';
 import { SECTION_INDEX_WIDTH, SectionIndex } from './SectionIndex';
-import { useListExtent } from './useListExtent';
 
 const MIN_INDEXED_ITEM_COUNT = 20;
-/** The list is extended this many screen heights before its end. */
-const EXTENSION_THRESHOLD = 20;
 
 interface RowOptions {
   selectionStore: SelectionStore;
@@ -82,7 +80,9 @@ function LoadedContactList({
   const itemStyle = [styles.item, hasIndex && styles.itemBesideIndex];
 
   const sourceKey = hashKey([firstPage.source.key]);
-  const { itemIndexes, extendPast } = useListExtent(layout.itemCount, sourceKey);
+  const { length, scrollProps, extendPast } = useListExtent(layout.itemCount, sourceKey);
+  // Items must be distinct, because FlashList renders a recycled row again only for another item.
+  const itemIndexes = useMemo(() => Array.from({ length }, (_, index) => index), [length]);
 
   const scrollResetKey = hasHeaderInputs ? null : sourceKey;
   useEffect(() => {
@@ -129,8 +129,7 @@ function LoadedContactList({
         stickyHeaderIndices={
           hasSectionTitles ? [...layout.titleItemIndexes].filter((index) => index < itemIndexes.length) : undefined
         }
-        onEndReached={() => extendPast(itemIndexes.length)}
-        onEndReachedThreshold={EXTENSION_THRESHOLD}
+        {...scrollProps}
         ListHeaderComponent={header ? <View style={[itemStyle, styles.header]}>{header}</View> : null}
         ListEmptyComponent={<View>{emptyState}</View>}
         renderScrollComponent={hasHeaderInputs ? InputScrollView : undefined}
