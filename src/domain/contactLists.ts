@@ -7,6 +7,7 @@ import {
   type ListFieldName,
   type PostalAddress,
 } from './contact';
+import { getGroupNameKey } from './group';
 import { foldCase } from './text';
 
 /** Returns the key under which two normalized entries are the same. A label counts only where it carries meaning. */
@@ -30,7 +31,7 @@ function appendMissing<TItem>(items: TItem[], candidates: readonly TItem[], getK
 export function unionContactLists<TContact extends ContactData>(target: TContact, source: ContactData): TContact {
   const lists: Partial<ContactData> = {
     addresses: appendMissing(target.addresses, source.addresses, getAddressKey),
-    groups: appendMissing(target.groups, source.groups, foldCase),
+    groups: appendMissing(target.groups, source.groups, getGroupNameKey),
   };
   for (const fieldName of LIST_FIELD_NAMES) {
     lists[fieldName] = appendMissing(target[fieldName], source[fieldName], (entry) => getEntryKey(fieldName, entry));

@@ -17,6 +17,10 @@ test('keeps one of two group names that differ only in letter case', () => {
   expect(normalizeContact(buildContact({ groups: ['Team', 'TEAM'] })).groups).toEqual(['Team']);
 });
 
+test('keeps one of two group names that differ only in character width', () => {
+  expect(normalizeContact(buildContact({ groups: ['1班', '１班'] })).groups).toEqual(['1班']);
+});
+
 test('removes NUL, at which iOS would truncate the text', () => {
   expect(normalizeContact(buildContact({ notes: 'before\0after' })).notes).toBe('beforeafter');
 });

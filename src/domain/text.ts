@@ -26,6 +26,11 @@ export function foldCase(text: string): string {
   return text.toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
 }
 
+/** Converts full-width letters and digits, and other compatibility forms, to their ordinary form. */
+export function normalizeWidth(text: string): string {
+  return isAscii(text) ? text : text.normalize('NFKC');
+}
+
 /** Counts code points, as SQLite's `length` does. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

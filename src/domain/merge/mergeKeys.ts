@@ -6,6 +6,7 @@ import {
   type TextFieldName,
 } from '../contact';
 import { getAddressKey, getEntryKey } from '../contactLists';
+import { getGroupNameKey } from '../group';
 import { getCompanyKey, getFullName, getNameKey } from '../names';
 import { foldCase } from '../text';
 
@@ -36,7 +37,7 @@ export function getContentTokens(contact: ContactData): Set<string> {
   const tokens = new Set(listEntryTokens(contact, LIST_FIELD_NAMES));
   for (const name of listOverwritableFieldNames(contact)) if (contact[name]) tokens.add(`${name}:${contact[name]}`);
   for (const address of contact.addresses) tokens.add(`addresses:${getAddressKey(address)}`);
-  for (const groupName of contact.groups) tokens.add(`groups:${foldCase(groupName)}`);
+  for (const groupName of contact.groups) tokens.add(`groups:${getGroupNameKey(groupName)}`);
   if (contact.isFavorite) tokens.add('isFavorite');
   return tokens;
 }
