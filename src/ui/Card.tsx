@@ -41,7 +41,7 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.sides, isFirst && styles.top, isLast && styles.bottom]}>
+    <View style={[styles.sides, isFirst && styles.top, isLast && [styles.bottom, styles.lastSegment]]}>
       {!isFirst && <Divider />}
       {children}
     </View>
@@ -58,6 +58,8 @@ const useStyles = createStyleHook((colors) => ({
   },
   top: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   bottom: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  // FlashList can ignore a change in height of one point, so the bottom border must add none.
+  lastSegment: { marginBottom: -1 },
   shadow: { boxShadow: CARD_SHADOW },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   divider: { height: 1, backgroundColor: colors.divider },

@@ -101,10 +101,10 @@ function LoadedContactList({
     setJumpTarget({ index });
   }
 
-  function renderItem({ item: itemIndex }: ListRenderItemInfo<number>): ReactElement {
+  function renderItem({ item: itemIndex, target }: ListRenderItemInfo<number>): ReactElement {
     const item = getListItem(layout, itemIndex);
     return (
-      <View style={itemStyle}>
+      <View style={[itemStyle, target === 'StickyHeader' && styles.stickyItem]}>
         {item.kind === 'title' ? (
           <Text role="heading" variant="label" color="textSecondary" style={styles.sectionTitle}>
             {SECTION_TITLES[item.sectionIndex]}
@@ -158,7 +158,8 @@ export function ContactList({ list, ...options }: ListOptions & { list: ContactL
 
 const useStyles = createStyleHook((colors) => ({
   container: { flex: 1 },
-  item: { ...READABLE_COLUMN, paddingHorizontal: SPACING.lg, backgroundColor: colors.background },
+  item: { ...READABLE_COLUMN, paddingHorizontal: SPACING.lg },
+  stickyItem: { backgroundColor: colors.background },
   itemBesideIndex: { paddingRight: SECTION_INDEX_WIDTH },
   header: { gap: SPACING.md, paddingTop: SPACING.lg },
   sectionTitle: { paddingHorizontal: SPACING.xs, paddingTop: 10, paddingBottom: 6 },
