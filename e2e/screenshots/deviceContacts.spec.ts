@@ -7,12 +7,22 @@ async function openSetAsLocal(page: Page, bookName: string) {
   await expect(getControl(page, /^Replace/, 'radio')).toBeVisible();
 }
 
-async function makeReceivedBookLocal(page: Page) {
+async function makePendingChange(page: Page) {
+  await openApp(page);
+  await openTab(page, 'Contacts');
+  await pressControl(page, /^Ann Lee/);
+  await pressControl(page, 'Edit');
+  await fillField(page, 'Company', 'Southlight Studio');
+  await fillField(page, 'Job title', '');
+  await pressControl(page, 'Save');
+  await pressControl(page, 'Back');
+  await expect(getControl(page, /^1 change not on the phone yet/)).toBeVisible();
+}
+
+async function openReceivedPackage(page: Page) {
   await openTab(page, 'More');
   await pressControl(page, /^Received/);
   await pressControl(page, /^Harbor Choir/);
-  await pressControl(page, /^Make local book/);
-  await pressControl(page, 'Continue');
 }
 
 async function writeKeepingPhoneContacts(page: Page) {
@@ -71,15 +81,7 @@ test('an interrupted write', async ({ page }) => {
 });
 
 test('pending changes', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Contacts');
-  await pressControl(page, /^Ann Lee/);
-  await pressControl(page, 'Edit');
-  await fillField(page, 'Company', 'Southlight Studio');
-  await fillField(page, 'Job title', '');
-  await pressControl(page, 'Save');
-  await pressControl(page, 'Back');
-  await expect(getControl(page, /^1 change not on the phone yet/)).toBeVisible();
+  await makePendingChange(page);
   await captureScreen(page, 'deviceContacts-pending-list');
   await openTab(page, 'Books');
   await captureScreen(page, 'deviceContacts-pending-card');
@@ -90,22 +92,30 @@ test('pending changes', async ({ page }) => {
 
 test('no access, then granted in the system settings', async ({ page }) => {
   await openApp(page, 'deny=contacts');
-  await makeReceivedBookLocal(page);
-  await expect(getControl(page, 'Allow access to contacts', 'heading')).toBeVisible();
-  await captureScreen(page, 'deviceContacts-denied');
+  await openReceivedPackage(page);
+  await expect(getControl(page, /^Make local book/)).toBeDisabled();
+  await captureScreen(page, 'received-no-access');
   await pressControl(page, 'Open Settings');
   await pressControl(page, 'Allow all contacts');
+  await pressControl(page, /^Make local book/);
+  await pressControl(page, 'Continue');
   await pressControl(page, 'Updated', 'radio');
   await page.mouse.wheel(0, 380);
   await captureScreen(page, 'deviceContacts-preview-updates');
 });
 
-test('limited access', async ({ page }) => {
-  await openApp(page, 'limit=contacts');
-  await makeReceivedBookLocal(page);
-  await expect(getControl(page, 'Full access is needed', 'heading')).toBeVisible();
-  await captureScreen(page, 'deviceContacts-limited');
-});
+for (const { access, query, heading } of [
+  { access: 'denied', query: 'deny=contacts', heading: 'Allow access to contacts' },
+  { access: 'limited', query: 'limit=contacts', heading: 'Full access is needed' },
+]) {
+  test(`a pending change with ${access} access`, async ({ page }) => {
+    await makePendingChange(page);
+    await openApp(page, query);
+    await pressControl(page, /^1 change not on the phone yet/);
+    await expect(getControl(page, heading, 'heading')).toBeVisible();
+    await captureScreen(page, `deviceContacts-${access}`);
+  });
+}
 
 test.describe('on a small phone, in Chinese and dark', () => {
   test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });

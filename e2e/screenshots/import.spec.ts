@@ -52,6 +52,9 @@ test('refusals, then a vCard', async ({ page }) => {
   await captureStep(page, /valid address book backup/, 'invalid');
   await chooseFile(page, 'Export.csv', Buffer.from('Name,Phone\n'), 'Choose another file');
   await captureStep(page, 'No contacts in this file', 'empty');
+  await chooseFile(page, 'Everyone.vcf', Buffer.from(CARDS.repeat(25_001)), 'Choose another file');
+  await expect(page.getByText(/100,000/)).toBeVisible();
+  await captureScreen(page, 'import-over-limit');
   await chooseFile(page, 'Old phone.vcf', Buffer.from(CARDS), 'Choose another file');
   await captureStep(page, 'Where they go', 'review');
   await pressControl(page, /^Merge into a book/, 'radio');

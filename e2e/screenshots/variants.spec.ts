@@ -54,6 +54,15 @@ for (const { name, options = {}, query, strings = en } of VARIANTS) {
   });
 }
 
+test('list beside detail on a tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 780 });
+  await openApp(page);
+  await openTab(page, 'Contacts');
+  await pressControl(page, /^Ann Lee/);
+  await expect(getControl(page, 'Ann Lee', 'heading')).toBeVisible();
+  await captureScreen(page, 'variants-tablet-split');
+});
+
 test('a book and a contact with 60-character names', async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'New book');
