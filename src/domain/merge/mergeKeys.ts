@@ -8,7 +8,6 @@ import {
 import { getAddressKey, getEntryKey } from '../contactLists';
 import { getGroupNameKey } from '../group';
 import { getCompanyKey, getFullName, getNameKey } from '../names';
-import { foldCase } from '../text';
 
 type ScalarFieldName = TextFieldName | 'birthday' | 'photoHash';
 
