@@ -3,7 +3,7 @@ import { pinyin } from 'pinyin-pro';
 import type { ContactData } from './contact';
 import { CJK_RANGES, getDisplayName, getFullName, isCjkText } from './names';
 import { CALLING_CODE_PATTERN, isDialable, normalizePhone } from './phone';
-import { isAscii, joinNonEmpty } from './text';
+import { isAscii, joinNonEmpty, normalizeWidth } from './text';
 
 /** The sections of a contact list, in order. */
 export const SECTION_TITLES = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ#');
@@ -27,8 +27,7 @@ export interface ListKeys extends SortPosition {
 /** Folds case and accents. CJK characters stay, so that 张 does not find its homophone 章. */
 function foldForSearch(text: string): string {
   if (isAscii(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKC')
+  return normalizeWidth(text)
     .toLowerCase()
     .replace(FOLDABLE_TEXT_PATTERN, (match) => anyAscii(match))
     .toLowerCase();

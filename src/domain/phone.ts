@@ -1,3 +1,5 @@
+import { normalizeWidth } from './text';
+
 /** E.164 calling codes are prefix-free: these are the one- and two-digit codes, and every other has three digits. */
 export const CALLING_CODE_PATTERN = /^\+(?:[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})/;
 
@@ -20,8 +22,7 @@ const MAX_PHONE_DIGIT_COUNT = 20;
  */
 export function normalizePhone(value: string): string {
   if (NORMALIZED_PHONE_PATTERN.test(value)) return value;
-  const compactValue = value
-    .normalize('NFKC')
+  const compactValue = normalizeWidth(value)
     .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(TRUNK_PREFIX_PATTERN, '$1')
     .replace(HYPHEN_EXTENSION_PATTERN, '$1,')

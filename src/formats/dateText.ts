@@ -1,4 +1,5 @@
 import { isValidBirthday, OMITTED_YEAR, serializeBirthday } from '../domain/birthday';
+import { normalizeWidth } from '../domain/text';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -58,8 +59,7 @@ function parseUnambiguousDate(text: string): string | null {
 }
 
 function simplifyDateText(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeWidth(text)
     .trim()
     .toLowerCase()
     .replace(TIME_PATTERN, '$1')

@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { parseBirthday } from '../domain/birthday';
+import { LEAP_YEAR, parseBirthday } from '../domain/birthday';
 import { i18n, INTL_OPTIONS } from '.';
 
 const OPTIONS_BY_STYLE = {
@@ -13,7 +13,6 @@ const OPTIONS_BY_STYLE = {
   calendarDate: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const LEAP_YEAR = 2000;
 /** Constructing a formatter takes milliseconds on Hermes. */
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 

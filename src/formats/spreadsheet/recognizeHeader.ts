@@ -1,4 +1,5 @@
 import { ADDRESS_PART_NAMES } from '../../domain/contact';
+import { normalizeWidth } from '../../domain/text';
 import { FIELD_BY_GOOGLE_KIND, HEADER_NAMES, HEADER_QUALIFIERS } from './headerNames';
 import type { ColumnField, ColumnMapping } from './table';
 
@@ -12,8 +13,7 @@ const MAPPING_BY_NAME = new Map<string, ColumnMapping>(
 );
 
 export function toHeaderKey(header: string): string {
-  return header
-    .normalize('NFKC')
+  return normalizeWidth(header)
     .toLowerCase()
     .replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7af]/g, '');
 }
